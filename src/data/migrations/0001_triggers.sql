@@ -1,0 +1,85 @@
+-- A photo becomes a sweep candidate when a row stops referring to it, cascades included.
+CREATE TRIGGER items_release_photo_on_delete AFTER DELETE ON items BEGIN
+  INSERT INTO sweep_candidates VALUES (old.photo_path, 'released') ON CONFLICT DO NOTHING;
+END;
+--> statement-breakpoint
+CREATE TRIGGER items_release_photo_on_update AFTER UPDATE OF photo_path ON items
+WHEN old.photo_path IS NOT new.photo_path BEGIN
+  INSERT INTO sweep_candidates VALUES (old.photo_path, 'released') ON CONFLICT DO NOTHING;
+END;
+--> statement-breakpoint
+CREATE TRIGGER pulls_release_photo_on_delete AFTER DELETE ON pulls
+WHEN old.photo_path IS NOT NULL BEGIN
+  INSERT INTO sweep_candidates VALUES (old.photo_path, 'released') ON CONFLICT DO NOTHING;
+END;
+--> statement-breakpoint
+CREATE TRIGGER pulls_release_photo_on_update AFTER UPDATE OF photo_path ON pulls
+WHEN old.photo_path IS NOT NULL AND old.photo_path IS NOT new.photo_path BEGIN
+  INSERT INTO sweep_candidates VALUES (old.photo_path, 'released') ON CONFLICT DO NOTHING;
+END;
+--> statement-breakpoint
+CREATE TRIGGER item_photos_release_photo_on_delete AFTER DELETE ON item_photos BEGIN
+  INSERT INTO sweep_candidates VALUES (old.photo_path, 'released') ON CONFLICT DO NOTHING;
+END;
+--> statement-breakpoint
+CREATE TRIGGER shelves_release_photo_on_delete AFTER DELETE ON shelves
+WHEN old.background_kind = 'photo' BEGIN
+  INSERT INTO sweep_candidates VALUES (old.background_ref, 'released') ON CONFLICT DO NOTHING;
+END;
+--> statement-breakpoint
+CREATE TRIGGER shelves_release_photo_on_update AFTER UPDATE OF background_ref ON shelves
+WHEN old.background_kind = 'photo' AND old.background_ref IS NOT new.background_ref BEGIN
+  INSERT INTO sweep_candidates VALUES (old.background_ref, 'released') ON CONFLICT DO NOTHING;
+END;
+--> statement-breakpoint
+-- Series totals.
+CREATE TRIGGER items_update_series_on_insert AFTER INSERT ON items BEGIN
+  UPDATE series SET owned_kinds = owned_kinds + 1 WHERE id = new.series_id;
+END;
+--> statement-breakpoint
+-- BEFORE, because the item's pulls cascade after the item row is gone and cannot find their series.
+CREATE TRIGGER items_update_series_on_delete BEFORE DELETE ON items BEGIN
+  UPDATE series SET
+    owned_kinds = owned_kinds - 1,
+    pull_count = pull_count - (SELECT count(*) FROM pulls WHERE item_id = old.id),
+    spend = spend - (SELECT coalesce(sum(amount), 0) FROM pulls WHERE item_id = old.id)
+  WHERE id = old.series_id;
+END;
+--> statement-breakpoint
+CREATE TRIGGER items_update_series_on_move AFTER UPDATE OF series_id ON items
+WHEN old.series_id <> new.series_id BEGIN
+  UPDATE series SET
+    owned_kinds = owned_kinds - 1,
+    pull_count = pull_count - (SELECT count(*) FROM pulls WHERE item_id = old.id),
+    spend = spend - (SELECT coalesce(sum(amount), 0) FROM pulls WHERE item_id = old.id)
+  WHERE id = old.series_id;
+  UPDATE series SET
+    owned_kinds = owned_kinds + 1,
+    pull_count = pull_count + (SELECT count(*) FROM pulls WHERE item_id = new.id),
+    spend = spend + (SELECT coalesce(sum(amount), 0) FROM pulls WHERE item_id = new.id)
+  WHERE id = new.series_id;
+  UPDATE series SET cover_item_id = NULL WHERE cover_item_id = old.id;
+END;
+--> statement-breakpoint
+CREATE TRIGGER pulls_update_series_on_insert AFTER INSERT ON pulls BEGIN
+  UPDATE series SET
+    pull_count = pull_count + 1,
+    spend = spend + new.amount,
+    last_recorded_at = max(last_recorded_at, new.created_at)
+  WHERE id = (SELECT series_id FROM items WHERE id = new.item_id);
+END;
+--> statement-breakpoint
+CREATE TRIGGER pulls_update_series_on_delete AFTER DELETE ON pulls BEGIN
+  UPDATE series SET pull_count = pull_count - 1, spend = spend - old.amount
+  WHERE id = (SELECT series_id FROM items WHERE id = old.item_id);
+END;
+--> statement-breakpoint
+CREATE TRIGGER pulls_update_series_on_update AFTER UPDATE OF item_id, amount ON pulls BEGIN
+  UPDATE series SET pull_count = pull_count - 1, spend = spend - old.amount
+  WHERE id = (SELECT series_id FROM items WHERE id = old.item_id);
+  UPDATE series SET
+    pull_count = pull_count + 1,
+    spend = spend + new.amount,
+    last_recorded_at = max(last_recorded_at, new.created_at)
+  WHERE id = (SELECT series_id FROM items WHERE id = new.item_id);
+END;

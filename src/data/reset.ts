@@ -1,0 +1,42 @@
+import { count, sql } from 'drizzle-orm';
+import { type Db, requireFirstRow } from './database';
+import { insertDefaults } from './defaults';
+import { rarities, series, settings, shelves } from './schema';
+import type { Store } from './store';
+
+export interface CollectionTotals {
+  seriesCount: number;
+  itemCount: number;
+  pullCount: number;
+  shelfCount: number;
+  spend: number;
+}
+
+/** Counts what `deleteAllData` would delete. */
+export async function getCollectionTotals(db: Db): Promise<CollectionTotals> {
+  const rows = await db
+    .select({
+      seriesCount: count(),
+      itemCount: sql<number>`coalesce(sum(${series.ownedKinds}), 0)`,
+      pullCount: sql<number>`coalesce(sum(${series.pullCount}), 0)`,
+      shelfCount: sql<number>`(select count(*) from ${shelves})`,
+      spend: sql<number>`coalesce(sum(${series.spend}), 0)`,
+    })
+    .from(series);
+  return requireFirstRow(rows);
+}
+
+export async function deleteAllData(store: Store): Promise<void> {
+  await store.write(async (db) => {
+    // The remaining tables cascade from these.
+    for (const table of [shelves, series, rarities, settings]) await db.delete(table);
+    await insertDefaults(db);
+  });
+  await store.services.files.deleteAllFiles();
+  await store.services.images.clearCaches();
+  // Deleted rows stay readable in free pages and in the write-ahead log until these run.
+  await store.database.run(async (db) => {
+    await db.run(sql`vacuum`);
+    await db.run(sql`pragma wal_checkpoint(truncate)`);
+  });
+}

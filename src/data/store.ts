@@ -1,0 +1,53 @@
+import type { Services } from '../services';
+import { createDatabase, type Database, type Db, type DbOperation } from './database';
+import { migrateDatabase } from './migrate';
+import { releaseStagedPhotos, sweepPhotos } from './sweep';
+
+export type StoreServices = Pick<Services, 'openDatabase' | 'files' | 'images' | 'clock'>;
+
+/** The open collection: its database and its photo files. */
+export interface Store {
+  services: StoreServices;
+  /** Direct access for bookkeeping that no screen displays. It notifies no listener. */
+  database: Database;
+  read<Result>(operation: DbOperation<Result>): Promise<Result>;
+  /** Commits `operation` atomically, notifies listeners, then deletes the photos it released. */
+  write<Result>(operation: (db: Db, timestamp: string) => Promise<Result>): Promise<Result>;
+  /** Calls `listener` after each `write` commits. Returns the unsubscribe function. */
+  subscribe(listener: () => void): () => void;
+  /** Never rejects: a photo that cannot be deleted stays a candidate for the next sweep. */
+  sweep(): Promise<void>;
+}
+
+export async function openStore(services: StoreServices): Promise<Store> {
+  const database = createDatabase(await services.openDatabase());
+  try {
+    await migrateDatabase(database);
+    await database.run(releaseStagedPhotos);
+  } catch (error) {
+    await database.close();
+    throw error;
+  }
+
+  const listeners = new Set<() => void>();
+  const sweep = (): Promise<void> => sweepPhotos(database, services.files).catch(() => undefined);
+
+  return {
+    services,
+    database,
+    sweep,
+    read: database.run,
+    async write(operation) {
+      const result = await database.runInTransaction((db) =>
+        operation(db, services.clock.getCurrentTime().toISOString()),
+      );
+      listeners.forEach((listener) => listener());
+      await sweep();
+      return result;
+    },
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+}
