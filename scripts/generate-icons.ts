@@ -1,0 +1,24 @@
+// Renders the app icons and the splash image from assets/capsule.svg.
+import sharp from 'sharp';
+
+const TRANSPARENT = '#00000000';
+
+const ICONS = [
+  { path: 'assets/icon.png', size: 1024, margin: 128, background: '#FFE9D6' },
+  // Android masks an adaptive icon to its central 61%.
+  { path: 'assets/adaptive-icon.png', size: 1024, margin: 240, background: TRANSPARENT },
+  { path: 'assets/splash.png', size: 512, margin: 16, background: TRANSPARENT },
+  { path: 'dev/public/favicon.png', size: 64, margin: 0, background: TRANSPARENT },
+];
+
+async function generateIcons(): Promise<void> {
+  for (const { path, size, margin, background } of ICONS) {
+    await sharp('assets/capsule.svg')
+      .resize(size - 2 * margin)
+      .flatten(background !== TRANSPARENT && { background })
+      .extend({ top: margin, right: margin, bottom: margin, left: margin, background })
+      .toFile(path);
+  }
+}
+
+void generateIcons();

@@ -1,0 +1,65 @@
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { nanoid } from 'nanoid';
+import type { FileService } from '../services';
+
+const storageDirectory = new Directory(Paths.document, 'collection');
+const temporaryDirectory = new Directory(Paths.cache, 'temporary');
+
+function deleteIfPresent(entry: File | Directory): void {
+  if (entry.exists) entry.delete();
+}
+
+function writeVerifiedFile(file: File, bytes: Uint8Array): void {
+  try {
+    file.create({ intermediates: true });
+    file.write(bytes);
+    if (file.size !== bytes.length) {
+      throw new Error(`Wrote ${file.size} of ${bytes.length} bytes to ${file.name}`);
+    }
+  } catch (error) {
+    deleteIfPresent(file);
+    throw error;
+  }
+}
+
+export const files: FileService = {
+  getUri: (path) => Paths.join(storageDirectory, path),
+
+  hasFile: async (path) => new File(storageDirectory, path).exists,
+
+  async writeFile(path, bytes) {
+    // Writes are not atomic, but a move within one volume is.
+    const temporaryFile = new File(temporaryDirectory, nanoid());
+    writeVerifiedFile(temporaryFile, bytes);
+    const destination = new File(storageDirectory, path);
+    destination.parentDirectory.create({ intermediates: true, idempotent: true });
+    await temporaryFile.move(destination, { overwrite: true });
+  },
+
+  deleteFile: async (path) => deleteIfPresent(new File(storageDirectory, path)),
+
+  async deleteAllFiles() {
+    deleteIfPresent(storageDirectory);
+    deleteIfPresent(temporaryDirectory);
+  },
+
+  readBytes: (uri) => new File(uri).bytes(),
+
+  async inspectFile(uri, headerLength) {
+    const file = new File(uri);
+    const handle = file.open(FileMode.ReadOnly);
+    try {
+      return { byteSize: file.size, header: handle.readBytes(headerLength) };
+    } finally {
+      handle.close();
+    }
+  },
+
+  async writeTemporaryFile(fileName, bytes) {
+    const file = new File(temporaryDirectory, nanoid(), fileName);
+    writeVerifiedFile(file, bytes);
+    return file.uri;
+  },
+
+  deleteTemporaryFile: async (uri) => deleteIfPresent(new File(uri)),
+};

@@ -1,0 +1,52 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { Text } from 'react-native-paper';
+import type { CatalogueEntry } from '../../data/catalogue';
+import { isComplete } from '../../domain/completion';
+import { BadgeCorner, CompleteBadge } from '../../ui/components/badges';
+import { Capsule } from '../../ui/components/capsule';
+import { CompletionBar } from '../../ui/components/completion-bar';
+import { GridCard } from '../../ui/components/grid';
+import { Photo } from '../../ui/components/photo';
+import { layout, useAppTheme } from '../../ui/theme';
+
+function Cover({ series }: { series: CatalogueEntry }): ReactElement {
+  const { colors } = useAppTheme();
+  if (series.coverPhotoPath === null) {
+    return (
+      <View style={[layout.fill, layout.center, { backgroundColor: colors.surfaceVariant }]}>
+        <Capsule size={72} />
+      </View>
+    );
+  }
+  return (
+    <>
+      <Photo photoPath={series.coverPhotoPath} style={layout.fill} />
+      {isComplete(series) && (
+        <BadgeCorner>
+          <CompleteBadge />
+        </BadgeCorner>
+      )}
+    </>
+  );
+}
+
+export const SeriesCard = memo(function SeriesCard({
+  series,
+}: {
+  series: CatalogueEntry;
+}): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <GridCard
+      image={<Cover series={series} />}
+      onPress={() => navigation.navigate('SeriesDetail', { seriesId: series.id })}
+    >
+      <Text variant="titleSmall" numberOfLines={2}>
+        {series.name}
+      </Text>
+      <CompletionBar counts={series} />
+    </GridCard>
+  );
+});

@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import type { ItemDetail } from '../../data/items';
+import { BadgeCorner, PullCountBadge, RarityBadge } from '../../ui/components/badges';
+import { Caption } from '../../ui/components/caption';
+import { Panel } from '../../ui/components/panel';
+import { Photo } from '../../ui/components/photo';
+import { useFormatter } from '../../ui/hooks/use-formatter';
+import { layout, radius, spacing } from '../../ui/theme';
+
+export function ItemHeader({ item }: { item: ItemDetail }): ReactElement {
+  const { t } = useTranslation();
+  const { formatItemName, formatMoney } = useFormatter();
+  return (
+    <View style={styles.header}>
+      <View>
+        <Photo photoPath={item.photoPath} isFullSize style={styles.photo} />
+        <BadgeCorner>
+          <PullCountBadge pullCount={item.pullCount} />
+        </BadgeCorner>
+      </View>
+      <Panel>
+        <View style={layout.wrappingRow}>
+          <Text role="heading" variant="titleLarge" style={layout.shrink}>
+            {formatItemName(item)}
+          </Text>
+          {item.rarity && <RarityBadge rarity={item.rarity} />}
+        </View>
+        <View style={[layout.wrappingRow, styles.total]}>
+          <Caption>{t('items.totalSpent')}</Caption>
+          <Text variant="titleLarge">{formatMoney(item.spend)}</Text>
+        </View>
+      </Panel>
+      <Text role="heading" variant="titleMedium">
+        {t('common.pullCount', { count: item.pullCount })}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.md, paddingBottom: spacing.xs },
+  photo: { aspectRatio: 1, borderRadius: radius.lg },
+  total: { justifyContent: 'space-between' },
+});

@@ -1,0 +1,40 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { EditItemScreen } from '../features/items/edit-item-screen';
+import { EditPullScreen } from '../features/items/edit-pull-screen';
+import { ItemDetailScreen } from '../features/items/item-detail-screen';
+import { MovePullScreen } from '../features/items/move-pull-screen';
+import { RecordScreen } from '../features/record/record-screen';
+import { EditSeriesScreen } from '../features/series/edit-series-screen';
+import { SeriesDetailScreen } from '../features/series/series-detail-screen';
+import type { RootStackParams } from '../routes';
+import { useAppTheme } from '../ui/theme';
+import { HomeScreen } from './home-screen';
+
+const Stack = createNativeStackNavigator<RootStackParams>();
+
+export function RootStack(): ReactElement {
+  const { dark, colors } = useAppTheme();
+  const theme = {
+    ...DefaultTheme,
+    dark,
+    colors: { ...DefaultTheme.colors, background: colors.background },
+  };
+  return (
+    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Home" component={HomeScreen} />
+        <Stack.Screen name="SeriesDetail" component={SeriesDetailScreen} />
+        <Stack.Screen name="ItemDetail" component={ItemDetailScreen} />
+        <Stack.Group screenOptions={{ presentation: 'modal' }}>
+          <Stack.Screen name="Record" component={RecordScreen} />
+          <Stack.Screen name="EditSeries" component={EditSeriesScreen} />
+          <Stack.Screen name="EditItem" component={EditItemScreen} />
+          <Stack.Screen name="EditPull" component={EditPullScreen} />
+          <Stack.Screen name="MovePull" component={MovePullScreen} />
+        </Stack.Group>
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,78 @@
+import { FlashList } from '@shopify/flash-list';
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { TouchableRipple } from 'react-native-paper';
+import { FLOATING_BUTTON_CLEARANCE, layout, radius, spacing, useAppTheme } from '../theme';
+
+interface GridProps<Row> {
+  rows: Row[];
+  renderCell(row: Row): ReactElement;
+  columnCount?: number;
+  header?: ReactElement;
+  onEndReached?(): void;
+}
+
+// With the default, a row inserted at the top would land above the viewport.
+const SCROLL_ANCHORING = { disabled: true };
+
+/** A virtualised grid whose last row scrolls clear of a floating button. */
+export function Grid<Row extends { id: string }>({
+  rows,
+  renderCell,
+  columnCount = 2,
+  header,
+  onEndReached,
+}: GridProps<Row>): ReactElement {
+  return (
+    <FlashList
+      testID="grid"
+      data={rows}
+      numColumns={columnCount}
+      keyExtractor={(row) => row.id}
+      renderItem={({ item }) => <View style={styles.cell}>{renderCell(item)}</View>}
+      ListHeaderComponent={header && <View style={styles.header}>{header}</View>}
+      maintainVisibleContentPosition={SCROLL_ANCHORING}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={styles.content}
+      onEndReached={onEndReached}
+      onEndReachedThreshold={2}
+    />
+  );
+}
+
+interface GridCardProps extends PropsWithChildren {
+  image: ReactNode;
+  onPress(): void;
+}
+
+export function GridCard({ image, onPress, children }: GridCardProps): ReactElement {
+  const { colors } = useAppTheme();
+  return (
+    <TouchableRipple
+      role="button"
+      borderless
+      style={[styles.card, { backgroundColor: colors.surface }]}
+      onPress={onPress}
+    >
+      <View style={layout.fill}>
+        <View style={styles.cardImage}>{image}</View>
+        <View style={styles.cardBody}>{children}</View>
+      </View>
+    </TouchableRipple>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.sm, paddingBottom: FLOATING_BUTTON_CLEARANCE },
+  header: { padding: spacing.sm, gap: spacing.md },
+  cell: { flex: 1, padding: spacing.sm },
+  card: { flexGrow: 1, borderRadius: radius.lg, overflow: 'hidden' },
+  cardImage: { aspectRatio: 1 },
+  cardBody: {
+    flexGrow: 1,
+    justifyContent: 'space-between',
+    gap: spacing.xs,
+    padding: spacing.sm + spacing.xs,
+  },
+});

@@ -1,0 +1,44 @@
+import { useIsFocused } from '@react-navigation/native';
+import { type ReactElement } from 'react';
+import { Snackbar, Text } from 'react-native-paper';
+import { AppDialog } from '../components/app-dialog';
+import { radius } from '../theme';
+import { Celebration } from './celebration';
+import { useFeedback, useFeedbackState } from './feedback-provider';
+
+const NOTICE_DURATION_MS = 6000;
+
+/** Renders feedback inside the focused screen: on iOS a root-level view sits behind modals. */
+export function FeedbackOutlet({ bottomOffset }: { bottomOffset: number }): ReactElement | null {
+  const { notice, confirmation, completedSeriesName } = useFeedbackState();
+  const { dismissNotice } = useFeedback();
+  if (!useIsFocused()) return null;
+
+  return (
+    <>
+      {completedSeriesName !== null && <Celebration seriesName={completedSeriesName} />}
+      {notice && (
+        <Snackbar
+          key={notice.id}
+          visible
+          duration={NOTICE_DURATION_MS}
+          action={notice.action}
+          onDismiss={dismissNotice}
+          style={{ borderRadius: radius.md }}
+          wrapperStyle={{ bottom: bottomOffset, paddingBottom: 0 }}
+        >
+          {notice.message}
+        </Snackbar>
+      )}
+      {confirmation && (
+        <AppDialog
+          {...confirmation}
+          onConfirm={() => confirmation.resolve(true)}
+          onCancel={() => confirmation.resolve(false)}
+        >
+          <Text variant="bodyLarge">{confirmation.message}</Text>
+        </AppDialog>
+      )}
+    </>
+  );
+}

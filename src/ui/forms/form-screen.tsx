@@ -1,0 +1,50 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { type FieldValues, FormProvider, type UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+import { AppButton } from '../components/buttons';
+import { Screen } from '../components/screen';
+import { layout } from '../theme';
+import type { FormLifecycle } from './use-form-lifecycle';
+
+interface FormScreenProps<Input extends FieldValues, Output> extends PropsWithChildren {
+  title: string;
+  form: UseFormReturn<Input, unknown, Output>;
+  lifecycle: FormLifecycle;
+  submitLabel?: string;
+  /** Receives validated values. It must call `lifecycle.finish` to close the screen. */
+  onSubmit(values: Output): Promise<void>;
+}
+
+export function FormScreen<Input extends FieldValues, Output>({
+  title,
+  form,
+  lifecycle,
+  submitLabel,
+  onSubmit,
+  children,
+}: FormScreenProps<Input, Output>): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <FormProvider {...form}>
+      <Screen
+        title={title}
+        leading="close"
+        avoidsKeyboard
+        footer={
+          <AppButton
+            mode="contained"
+            loading={form.formState.isSubmitting}
+            onPress={() => lifecycle.run(form.handleSubmit(onSubmit))}
+          >
+            {submitLabel ?? t('common.save')}
+          </AppButton>
+        }
+      >
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={layout.content}>
+          {children}
+        </ScrollView>
+      </Screen>
+    </FormProvider>
+  );
+}

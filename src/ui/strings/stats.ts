@@ -1,0 +1,33 @@
+export const en = {
+  units: { month: 'Month', year: 'Year', all: 'All' },
+  previousPeriod: 'Previous period',
+  nextPeriod: 'Next period',
+  empty: 'No pulls in this period.',
+  spend: 'Spend',
+  pulls: 'Pulls',
+  newItems: 'New items',
+  duplicates: 'Duplicates',
+  spendChart: { day: 'Spend per day', month: 'Spend per month' },
+  countChart: { day: 'Items per day', month: 'Items per month' },
+  chartHint: 'Tap a bar to see its value.',
+  countDetail_one: '{{newCount, number}} new, {{count}} duplicate',
+  countDetail_other: '{{newCount, number}} new, {{count, number}} duplicates',
+  topSeries: 'Top series',
+};
+
+export const ja: typeof en = {
+  units: { month: '月', year: '年', all: 'すべて' },
+  previousPeriod: '前の期間',
+  nextPeriod: '次の期間',
+  empty: 'この期間の記録はありません。',
+  spend: '使った金額',
+  pulls: '回した数',
+  newItems: '初ゲット',
+  duplicates: 'ダブり',
+  spendChart: { day: '日ごとの金額', month: '月ごとの金額' },
+  countChart: { day: '日ごとの個数', month: '月ごとの個数' },
+  chartHint: '棒をタップすると値が出ます。',
+  countDetail_one: '初ゲット{{newCount, number}}・ダブり{{count}}',
+  countDetail_other: '初ゲット{{newCount, number}}・ダブり{{count, number}}',
+  topSeries: 'よく回したシリーズ',
+};
