@@ -10,5 +10,8 @@ export function getChromiumLaunchOptions(): LaunchOptions {
     EXECUTABLE_NAMES.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
   if (!executablePath) throw new Error('Chromium is not on PATH. Install it or set CHROMIUM_PATH.');
   // Skia draws with WebGL, which needs the software renderer on a machine without a GPU.
-  return { executablePath, args: ['--enable-unsafe-swiftshader', '--disable-quic'] };
+  return {
+    executablePath,
+    args: ['--enable-unsafe-swiftshader', '--disable-gpu-compositing', '--disable-quic'],
+  };
 }

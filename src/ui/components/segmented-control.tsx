@@ -39,6 +39,8 @@ const styles = StyleSheet.create({
     minWidth: 0,
     borderWidth: 0,
     overflow: 'hidden',
+    // Paper sets either the shorthand or two corners, depending on the segment's position.
+    borderRadius: radius.full,
     borderTopLeftRadius: radius.full,
     borderTopRightRadius: radius.full,
     borderBottomLeftRadius: radius.full,

@@ -1,12 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
-import { type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Snackbar, Text } from 'react-native-paper';
 import { AppDialog } from '../components/app-dialog';
 import { radius } from '../theme';
 import { Celebration } from './celebration';
 import { useFeedback, useFeedbackState } from './feedback-provider';
-
-const NOTICE_DURATION_MS = 6000;
 
 /** Renders feedback inside the focused screen: on iOS a root-level view sits behind modals. */
 export function FeedbackOutlet({ bottomOffset }: { bottomOffset: number }): ReactElement | null {
@@ -19,9 +17,8 @@ export function FeedbackOutlet({ bottomOffset }: { bottomOffset: number }): Reac
       {completedSeriesName !== null && <Celebration seriesName={completedSeriesName} />}
       {notice && (
         <Snackbar
-          key={notice.id}
           visible
-          duration={NOTICE_DURATION_MS}
+          duration={Infinity}
           action={notice.action}
           onDismiss={dismissNotice}
           style={{ borderRadius: radius.md }}

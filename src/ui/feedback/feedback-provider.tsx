@@ -1,8 +1,17 @@
-import { createContext, type PropsWithChildren, type ReactElement, useMemo, useState } from 'react';
+import {
+  createContext,
+  type PropsWithChildren,
+  type ReactElement,
+  useEffect,
+  useMemo,
+  useState,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, Keyboard } from 'react-native';
 import { useRequiredContext } from '../contexts';
 import { getErrorMessage } from '../strings/error-message';
+
+const NOTICE_DURATION_MS = 6000;
 
 export interface NoticeAction {
   label: string;
@@ -27,7 +36,7 @@ export interface Feedback {
 }
 
 interface FeedbackState {
-  notice: { id: number; message: string; action?: NoticeAction } | null;
+  notice: { message: string; action?: NoticeAction } | null;
   confirmation: (ConfirmationRequest & { resolve(isConfirmed: boolean): void }) | null;
   completedSeriesName: string | null;
 }
@@ -42,9 +51,16 @@ export function FeedbackProvider({ children }: PropsWithChildren): ReactElement 
   const [confirmation, setConfirmation] = useState<FeedbackState['confirmation']>(null);
   const [completedSeriesName, setCompletedSeriesName] = useState<string | null>(null);
 
+  // The snackbar's own timeout would restart on every screen that the user opens.
+  useEffect(() => {
+    if (notice === null) return;
+    const timeoutId = setTimeout(() => setNotice(null), NOTICE_DURATION_MS);
+    return () => clearTimeout(timeoutId);
+  }, [notice]);
+
   const feedback = useMemo((): Feedback => {
     function showNotice(message: string, action?: NoticeAction): void {
-      setNotice((previous) => ({ id: (previous?.id ?? 0) + 1, message, action }));
+      setNotice({ message, action });
       // VoiceOver has no live regions.
       AccessibilityInfo.announceForAccessibility(message);
     }

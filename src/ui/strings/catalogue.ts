@@ -3,5 +3,5 @@ export const en = {
 };
 
 export const ja: typeof en = {
-  empty: 'まだ記録がありません。＋をタップして最初のカプセルを記録しましょう。',
+  empty: 'まだ記録がありません。\n＋から最初のカプセルを記録しましょう。',
 };
