@@ -5,6 +5,7 @@ import { createElement } from 'react';
 import { App } from './src/app';
 import { camera } from './src/device/camera';
 import { clock } from './src/device/clock';
+import { cutout } from './src/device/cutout';
 import { openSqliteConnection } from './src/device/database';
 import { files } from './src/device/files';
 import { createImageService } from './src/device/images';
@@ -22,6 +23,7 @@ const services: Services = {
   camera,
   photoLibrary,
   sharing,
+  cutout,
   clock,
   loadSkia,
 };

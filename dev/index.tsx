@@ -13,13 +13,15 @@ import type { Services } from '../src/services';
 import { DISPLAY_FONT_FAMILY } from '../src/ui/theme';
 import { createDevApi } from './dev-api';
 import { createCamera } from './services/camera';
+import { createCutoutService } from './services/cutout';
 import type { Faults } from './services/faults';
 import { createFileService, startStorageWorker } from './services/files';
 import { sharing } from './services/sharing';
 import { loadSkia } from './services/skia';
 import { acquireTabLock } from './services/tab-lock';
 
-const isSample = new URLSearchParams(window.location.search).has('sample');
+const searchParams = new URLSearchParams(window.location.search);
+const isSample = searchParams.has('sample');
 const storageName = isSample ? 'sample' : 'collection';
 const faults: Faults = { remainingWrites: Infinity, isCameraDenied: false };
 
@@ -37,6 +39,7 @@ const services: Services = {
   camera: createCamera(faults),
   photoLibrary,
   sharing,
+  cutout: createCutoutService(!searchParams.has('no-cutout')),
   clock,
   loadSkia,
 };

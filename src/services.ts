@@ -6,6 +6,7 @@ export interface Services {
   camera: CameraService;
   photoLibrary: PhotoLibraryService;
   sharing: SharingService;
+  cutout: CutoutService;
   clock: Clock;
   /** Resolves once modules that import Skia may be evaluated. */
   loadSkia(): Promise<void>;
@@ -45,6 +46,14 @@ export interface Size {
   height: number;
 }
 
+export interface Point {
+  x: number;
+  y: number;
+}
+
+/** `x` and `y` are the top-left corner. */
+export interface Rect extends Point, Size {}
+
 export type ImageFormat = 'jpg' | 'png';
 
 /** A decoded, upright image. Transformations accumulate. */
@@ -79,6 +88,18 @@ export interface CameraService {
 export interface PhotoLibraryService {
   /** Resolves to [] on cancel. Some pickers return more than `selectionLimit` photos. */
   pickPhotos(selectionLimit: number): Promise<SourcePhoto[]>;
+}
+
+/** One toy cut out of a photo, as a transparent PNG in a temporary file. */
+export interface Subject extends SourcePhoto {
+  /** The part of the photo that the PNG covers, as fractions (0 to 1) of the photo's size. */
+  bounds: Rect;
+}
+
+export interface CutoutService {
+  isSupported(): boolean;
+  /** `uri` must be an upright photo. Resolves to [] when unsupported or when nothing is found. */
+  cutOutSubjects(uri: string): Promise<Subject[]>;
 }
 
 export interface SharedFile {

@@ -145,6 +145,26 @@ export const itemPhotos = sqliteTable(
   ],
 );
 
+/** A kind that the user has named but does not own. A trigger deletes it once an item has its name. */
+export const missingKinds = sqliteTable(
+  'missing_kinds',
+  {
+    id: text('id').primaryKey(),
+    seriesId: text('series_id')
+      .notNull()
+      .references(() => series.id, { onDelete: 'cascade' }),
+    name: text('name').notNull(),
+    nameKey: text('name_key').notNull(),
+    searchKey: text('search_key').notNull(),
+    isOnWishlist: integer('is_on_wishlist', { mode: 'boolean' }).notNull(),
+    createdAt: text('created_at').notNull(),
+  },
+  (table) => [
+    uniqueIndex('missing_kinds_by_name').on(table.seriesId, table.nameKey),
+    check('missing_kinds_name', hasLength(table.name, 1, limits.MAX_NAME_LENGTH)),
+  ],
+);
+
 export const shelves = sqliteTable(
   'shelves',
   {

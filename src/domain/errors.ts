@@ -4,6 +4,7 @@ export type ErrorCode =
   | 'amountTooLarge'
   | 'cameraDenied'
   | 'cameraUnavailable'
+  | 'cutoutFailed'
   | 'databaseDamaged'
   | 'databaseInUse'
   | 'databaseNewer'
@@ -15,6 +16,8 @@ export type ErrorCode =
   | 'rarityLabelTaken'
   | 'recordNotFound'
   | 'seriesNameTaken'
+  | 'shareFailed'
+  | 'shelfFull'
   | 'textRequired'
   | 'textTooLong'
   | 'totalKindsInvalid';

@@ -30,6 +30,19 @@ CREATE UNIQUE INDEX `items_by_name` ON `items` (`series_id`,`name_key`);--> stat
 CREATE INDEX `items_by_creation` ON `items` (`series_id`,`created_at`);--> statement-breakpoint
 CREATE INDEX `items_by_rarity` ON `items` (`rarity_id`);--> statement-breakpoint
 CREATE INDEX `items_by_photo` ON `items` (`photo_path`);--> statement-breakpoint
+CREATE TABLE `missing_kinds` (
+	`id` text PRIMARY KEY NOT NULL,
+	`series_id` text NOT NULL,
+	`name` text NOT NULL,
+	`name_key` text NOT NULL,
+	`search_key` text NOT NULL,
+	`is_on_wishlist` integer NOT NULL,
+	`created_at` text NOT NULL,
+	FOREIGN KEY (`series_id`) REFERENCES `series`(`id`) ON UPDATE no action ON DELETE cascade,
+	CONSTRAINT "missing_kinds_name" CHECK(length("missing_kinds"."name") between 1 and 60)
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `missing_kinds_by_name` ON `missing_kinds` (`series_id`,`name_key`);--> statement-breakpoint
 CREATE TABLE `placements` (
 	`id` text PRIMARY KEY NOT NULL,
 	`shelf_id` text NOT NULL,

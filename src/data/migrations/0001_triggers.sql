@@ -83,3 +83,31 @@ CREATE TRIGGER pulls_update_series_on_update AFTER UPDATE OF item_id, amount ON 
     last_recorded_at = max(last_recorded_at, new.created_at)
   WHERE id = (SELECT series_id FROM items WHERE id = new.item_id);
 END;
+--> statement-breakpoint
+-- An item never has more marked spares than duplicates. Kept marks are dropped before traded ones.
+CREATE TRIGGER pulls_clamp_spares_on_delete AFTER DELETE ON pulls
+WHEN (SELECT kept_count + traded_count FROM items WHERE id = old.item_id) > 0 BEGIN
+  UPDATE items SET
+    traded_count = min(traded_count, spares.count),
+    kept_count = min(kept_count, spares.count - min(traded_count, spares.count))
+  FROM (SELECT max(0, count(*) - 1) AS count FROM pulls WHERE item_id = old.item_id) AS spares
+  WHERE id = old.item_id;
+END;
+--> statement-breakpoint
+CREATE TRIGGER pulls_clamp_spares_on_move AFTER UPDATE OF item_id ON pulls
+WHEN (SELECT kept_count + traded_count FROM items WHERE id = old.item_id) > 0 BEGIN
+  UPDATE items SET
+    traded_count = min(traded_count, spares.count),
+    kept_count = min(kept_count, spares.count - min(traded_count, spares.count))
+  FROM (SELECT max(0, count(*) - 1) AS count FROM pulls WHERE item_id = old.item_id) AS spares
+  WHERE id = old.item_id;
+END;
+--> statement-breakpoint
+-- An item replaces the missing kind of its name.
+CREATE TRIGGER items_fill_missing_kind_on_insert AFTER INSERT ON items BEGIN
+  DELETE FROM missing_kinds WHERE series_id = new.series_id AND name_key = new.name_key;
+END;
+--> statement-breakpoint
+CREATE TRIGGER items_fill_missing_kind_on_update AFTER UPDATE OF series_id, name_key ON items BEGIN
+  DELETE FROM missing_kinds WHERE series_id = new.series_id AND name_key = new.name_key;
+END;

@@ -6,6 +6,7 @@ export const en: Record<ErrorCode | 'unexpected', string> = {
   cameraDenied:
     'To photograph a pull, allow the camera in Settings. You can still add pulls from Photos.',
   cameraUnavailable: 'This device has no camera available. You can add pulls from Photos.',
+  cutoutFailed: "Couldn't cut out this photo. Try again, or trace the toys instead.",
   databaseDamaged: "Your collection's database can't be read. It has been left untouched.",
   databaseInUse: 'Your collection is open in another tab. Close that tab, then reload this one.',
   databaseNewer:
@@ -18,6 +19,8 @@ export const en: Record<ErrorCode | 'unexpected', string> = {
   rarityLabelTaken: 'Another rarity already has this label.',
   recordNotFound: 'This record no longer exists.',
   seriesNameTaken: 'Another series already has this name.',
+  shareFailed: "Couldn't share. Check your free space and try again.",
+  shelfFull: 'A shelf holds up to {{maxPlacements}} items.',
   textRequired: "This can't be left empty.",
   textTooLong: 'Use {{maxLength}} characters or fewer.',
   totalKindsInvalid: 'Enter a whole number from 1 to {{maxKinds}}.',
@@ -30,6 +33,7 @@ export const ja: typeof en = {
   cameraDenied:
     '撮影するには、設定でカメラへのアクセスを許可してください。「写真」からの登録はそのまま使えます。',
   cameraUnavailable: 'この端末ではカメラを使えません。「写真」から登録できます。',
+  cutoutFailed: '切り抜きできませんでした。もう一度試すか、なぞって切り抜いてください。',
   databaseDamaged: 'コレクションのデータを読み込めません。データには手を加えていません。',
   databaseInUse:
     'コレクションが別のタブで開かれています。そのタブを閉じてから再読み込みしてください。',
@@ -43,6 +47,8 @@ export const ja: typeof en = {
   rarityLabelTaken: '同じ名前のレア度があります。',
   recordNotFound: 'この記録はすでに削除されています。',
   seriesNameTaken: '同じ名前のシリーズがあります。',
+  shareFailed: 'シェアできませんでした。空き容量を確認して、もう一度お試しください。',
+  shelfFull: '1つの棚に飾れるのは{{maxPlacements}}個までです。',
   textRequired: '入力してください。',
   textTooLong: '{{maxLength}}文字以内で入力してください。',
   totalKindsInvalid: '1〜{{maxKinds}}の整数で入力してください。',

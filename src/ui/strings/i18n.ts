@@ -1,29 +1,39 @@
 import { createInstance, type i18n } from 'i18next';
+import * as budget from './budget';
 import * as catalogue from './catalogue';
 import * as common from './common';
 import * as errors from './errors';
 import * as forms from './forms';
 import * as items from './items';
+import * as journal from './journal';
+import * as presets from './presets';
 import * as record from './record';
 import * as series from './series';
 import * as settings from './settings';
 import * as shelves from './shelves';
 import * as stats from './stats';
+import * as trace from './trace';
+import * as trades from './trades';
 
 export type Language = 'en' | 'ja';
 
 /** Each module exports `en`, and `ja` typed against it. */
 const SECTIONS = {
+  budget,
   catalogue,
   common,
   errors,
   forms,
   items,
+  journal,
+  presets,
   record,
   series,
   settings,
   shelves,
   stats,
+  trace,
+  trades,
 };
 
 declare module 'i18next' {

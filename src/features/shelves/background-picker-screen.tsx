@@ -1,0 +1,3 @@
+export function BackgroundPickerScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ShelfEditorScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ShelfItemPickerScreen(): null {
+  return null;
+}

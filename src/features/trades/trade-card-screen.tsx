@@ -1,0 +1,3 @@
+export function TradeCardScreen(): null {
+  return null;
+}
