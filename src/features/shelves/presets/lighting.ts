@@ -1,0 +1,76 @@
+import { type SkCanvas, Skia, TileMode } from '@shopify/react-native-skia';
+import {
+  type Coordinates,
+  drawTransformed,
+  type Ellipse,
+  type Fill,
+  fillEllipse,
+  fillRect,
+  type Rect,
+} from '../../../drawing/shapes';
+
+// Light and shadow are gradients, because blurs are slow on a raster surface.
+// Colours are #RRGGBB or #RRGGBBAA.
+
+type Direction = 'down' | 'up' | 'right' | 'left';
+
+/** Evenly spaced opacity factors. */
+const EDGE_FALLOFF = [1, 0.56, 0.25, 0.07, 0];
+const GLOW_FALLOFF = [1, 0.86, 0.56, 0.26, 0.07, 0];
+
+function scaleOpacity(color: string, factor: number): string {
+  const alpha = Math.round(parseInt(color.slice(7) || 'FF', 16) * factor);
+  return color.slice(0, 7) + alpha.toString(16).padStart(2, '0');
+}
+
+export function createLinearGradient(start: Coordinates, end: Coordinates, colors: string[]): Fill {
+  return () =>
+    Skia.Shader.MakeLinearGradient(
+      Skia.Point(...start),
+      Skia.Point(...end),
+      colors.map((color) => Skia.Color(color)),
+      null,
+      TileMode.Clamp,
+    );
+}
+
+export function createRadialGradient(center: Coordinates, radius: number, colors: string[]): Fill {
+  return () =>
+    Skia.Shader.MakeRadialGradient(
+      Skia.Point(...center),
+      radius,
+      colors.map((color) => Skia.Color(color)),
+      null,
+      TileMode.Clamp,
+    );
+}
+
+export function fillGradientRect(
+  canvas: SkCanvas,
+  rect: Rect,
+  direction: Direction,
+  colors: string[],
+  cornerRadius = 0,
+): void {
+  const [x, y, width, height] = rect;
+  const isVertical = direction === 'down' || direction === 'up';
+  const isReversed = direction === 'up' || direction === 'left';
+  const end: Coordinates = isVertical ? [x, y + height] : [x + width, y];
+  const gradient = createLinearGradient([x, y], end, isReversed ? [...colors].reverse() : colors);
+  fillRect(canvas, rect, gradient, cornerRadius);
+}
+
+/** Fades `color` out across `rect`: ambient occlusion, or light spilling from an edge. */
+export function drawFade(canvas: SkCanvas, rect: Rect, direction: Direction, color: string): void {
+  const colors = EDGE_FALLOFF.map((factor) => scaleOpacity(color, factor));
+  fillGradientRect(canvas, rect, direction, colors);
+}
+
+/** Fades `color` out from the centre of `ellipse`: a halo, or a contact shadow. */
+export function drawGlow(canvas: SkCanvas, ellipse: Ellipse, color: string): void {
+  const [x, y, radiusX, radiusY = radiusX] = ellipse;
+  const colors = GLOW_FALLOFF.map((factor) => scaleOpacity(color, factor));
+  drawTransformed(canvas, { x, y, scaleY: radiusY / radiusX }, () =>
+    fillEllipse(canvas, [0, 0, radiusX], createRadialGradient([0, 0], radiusX, colors)),
+  );
+}

@@ -1,0 +1,73 @@
+import type { SkCanvas } from '@shopify/react-native-skia';
+import {
+  drawClipped,
+  drawTransformed,
+  fillPath,
+  fillRect,
+  type Rect,
+  toRectPath,
+} from '../../../drawing/shapes';
+import { createRandomSource, type RandomSource } from './random';
+
+const AREA_PER_FIBER = 2600;
+
+function drawFibers(
+  canvas: SkCanvas,
+  length: number,
+  breadth: number,
+  getRandom: RandomSource,
+): void {
+  for (let index = 0; index < (length * breadth) / AREA_PER_FIBER; index++) {
+    const isBand = index % 8 === 0;
+    const span = getRandom(160, 520) * (isBand ? 2 : 1);
+    const bend = getRandom(-7, 7);
+    const thickness = isBand ? getRandom(20, 50) : getRandom(2, 6);
+    const start = `M${getRandom(-span / 2, length)} ${getRandom(0, breadth)}`;
+    const outline = `q${span / 2} ${bend} ${span} 0q${-span / 2} ${bend + thickness} ${-span} 0`;
+    const color = index % 3 === 0 ? '#FFF0D0' : '#4A2208';
+    fillPath(canvas, start + outline, color + (isBand ? '0E' : '20'));
+  }
+}
+
+/** The nested arches of flat-sawn timber. */
+function drawGrowthRings(
+  canvas: SkCanvas,
+  length: number,
+  breadth: number,
+  getRandom: RandomSource,
+): void {
+  const centerY = breadth * getRandom(0.35, 0.65);
+  for (let tipX = getRandom(0, 120); tipX < length + 300; tipX += getRandom(50, 190)) {
+    const spread = breadth * getRandom(0.24, 0.3);
+    const [top, bottom] = [centerY - spread, centerY + spread];
+    const [upper, lower] = [centerY - spread * 0.45, centerY + spread * 0.45];
+    const tailX = tipX - 620;
+    const innerX = tipX - getRandom(14, 44);
+    const outer = `M${tailX} ${top}C${tipX} ${upper} ${tipX} ${lower} ${tailX} ${bottom}`;
+    fillPath(canvas, `${outer}C${innerX} ${lower} ${innerX} ${upper} ${tailX} ${top}`, '#4A220818');
+  }
+}
+
+/** Fills `rect` with timber whose grain follows its long edge. */
+export function drawTimber(canvas: SkCanvas, rect: Rect, color: string): void {
+  const [x, y, width, height] = rect;
+  const [length, breadth] = [Math.max(width, height), Math.min(width, height)];
+  const getRandom = createRandomSource(x * 7 + y);
+  fillRect(canvas, rect, color);
+  drawClipped(canvas, toRectPath(rect), () =>
+    drawTransformed(canvas, width >= height ? { x, y } : { x, y: y + height, degrees: -90 }, () => {
+      drawFibers(canvas, length, breadth, getRandom);
+      drawGrowthRings(canvas, length, breadth, getRandom);
+    }),
+  );
+}
+
+/** Timber with a lit top left bevel and a shaded bottom right one. */
+export function drawBeam(canvas: SkCanvas, rect: Rect, color: string): void {
+  const [x, y, width, height] = rect;
+  drawTimber(canvas, rect, color);
+  fillRect(canvas, [x, y, width, 4], '#FFF3D880');
+  fillRect(canvas, [x, y, 3, height], '#FFF3D840');
+  fillRect(canvas, [x, y + height - 5, width, 5], '#2A12044D');
+  fillRect(canvas, [x + width - 3, y, 3, height], '#2A120440');
+}
