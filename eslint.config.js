@@ -1,5 +1,6 @@
 const { defineConfig, globalIgnores } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
+const phoneConfig = require('./lint/phone-config');
 
 module.exports = defineConfig([
   globalIgnores(['dev/dist', 'ios', 'android', 'test-results', '**/.expo']),
@@ -24,4 +25,5 @@ module.exports = defineConfig([
       '@typescript-eslint/no-floating-promises': 'error',
     },
   },
+  phoneConfig,
 ]);
