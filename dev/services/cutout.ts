@@ -1,5 +1,50 @@
-import type { CutoutService } from '../../src/services';
+import type { CutoutService, Size, Subject } from '../../src/services';
+import type { Cutout } from '../cutout/detect-subjects';
+
+function createCanvasContext({ width, height }: Size): OffscreenCanvasRenderingContext2D {
+  const context = new OffscreenCanvas(width, height).getContext('2d', { willReadFrequently: true });
+  if (!context) throw new Error(`Cannot create a ${width} × ${height} canvas`);
+  return context;
+}
+
+async function decodePhoto(uri: string): Promise<ImageData> {
+  const bitmap = await createImageBitmap(await (await fetch(uri)).blob());
+  try {
+    const context = createCanvasContext(bitmap);
+    context.drawImage(bitmap, 0, 0);
+    return context.getImageData(0, 0, bitmap.width, bitmap.height);
+  } finally {
+    bitmap.close();
+  }
+}
+
+async function encodeSubject({ bounds, pixels }: Cutout, photoSize: Size): Promise<Subject> {
+  const { x, y, width, height } = bounds;
+  const context = createCanvasContext(bounds);
+  context.putImageData(new ImageData(pixels, width, height), 0, 0);
+  return {
+    uri: URL.createObjectURL(await context.canvas.convertToBlob({ type: 'image/png' })),
+    width,
+    height,
+    bounds: {
+      x: x / photoSize.width,
+      y: y / photoSize.height,
+      width: width / photoSize.width,
+      height: height / photoSize.height,
+    },
+  };
+}
 
 export function createCutoutService(isSupported: boolean): CutoutService {
-  return { isSupported: () => isSupported, cutOutSubjects: async () => [] };
+  return {
+    isSupported: () => isSupported,
+    async cutOutSubjects(uri) {
+      if (!isSupported) return [];
+      const [{ detectSubjects }, photo] = await Promise.all([
+        import('../cutout/detect-subjects'),
+        decodePhoto(uri),
+      ]);
+      return Promise.all(detectSubjects(photo).map((cutout) => encodeSubject(cutout, photo)));
+    },
+  };
 }
