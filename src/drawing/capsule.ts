@@ -1,4 +1,5 @@
-import type { SkCanvas, SkPoint } from '@shopify/react-native-skia';
+import type { SkCanvas } from '@shopify/react-native-skia';
+import type { Point } from '../services';
 import { brandColors } from '../ui/theme';
 import { drawTransformed, fillEllipse, fillPath, fillRect, strokePath } from './shapes';
 
@@ -7,12 +8,7 @@ const TILT_DEGREES = -18;
 const GLINT_PATH = 'M-30 -14a33 33 0 0 1 22 -18';
 
 /** The two-tone capsule motif: the Skia counterpart of the `Capsule` component. */
-export function drawCapsule(
-  canvas: SkCanvas,
-  center: SkPoint,
-  radius: number,
-  color: string,
-): void {
+export function drawCapsule(canvas: SkCanvas, center: Point, radius: number, color: string): void {
   const scale = radius / REFERENCE_RADIUS;
   drawTransformed(canvas, { x: center.x, y: center.y, scale, degrees: TILT_DEGREES }, () => {
     fillEllipse(canvas, [0, 0, REFERENCE_RADIUS], color);

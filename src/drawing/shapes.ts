@@ -1,8 +1,10 @@
 import {
+  BlurStyle,
   ClipOp,
   PaintStyle,
   type SkCanvas,
   Skia,
+  type SkMaskFilter,
   type SkPaint,
   type SkPath,
   type SkShader,
@@ -26,6 +28,9 @@ export interface Transform {
   scaleY?: number;
   degrees?: number;
 }
+
+// Cached by sigma, because the native mask filter does not implement `dispose`.
+const blurFilters = new Map<number, SkMaskFilter>();
 
 function drawWithPaint(fill: Fill, draw: (paint: SkPaint) => void): void {
   const paint = Skia.Paint();
@@ -64,6 +69,20 @@ export function fillPath(canvas: SkCanvas, pathData: string, fill: Fill): void {
   drawWithPath(pathData, (path) => drawWithPaint(fill, (paint) => canvas.drawPath(path, paint)));
 }
 
+export function fillBlurredPath(
+  canvas: SkCanvas,
+  pathData: string,
+  fill: Fill,
+  sigma: number,
+): void {
+  const filter = blurFilters.get(sigma) ?? Skia.MaskFilter.MakeBlur(BlurStyle.Normal, sigma, true);
+  blurFilters.set(sigma, filter);
+  drawWithPaint(fill, (paint) => {
+    paint.setMaskFilter(filter);
+    drawWithPath(pathData, (path) => canvas.drawPath(path, paint));
+  });
+}
+
 export function strokePath(canvas: SkCanvas, pathData: string, fill: Fill, width: number): void {
   drawWithPaint(fill, (paint) => {
     paint.setStyle(PaintStyle.Stroke);
@@ -97,4 +116,9 @@ export function toPolygonPath(...vertices: Coordinates[]): string {
 
 export function toRectPath([x, y, width, height]: Rect): string {
   return `M${x} ${y}h${width}v${height}h${-width}Z`;
+}
+
+export function toEllipsePath([x, y, radiusX, radiusY = radiusX]: Ellipse): string {
+  const arc = `a${radiusX} ${radiusY} 0 0 1`;
+  return `M${x - radiusX} ${y}${arc} ${2 * radiusX} 0${arc} ${-2 * radiusX} 0Z`;
 }

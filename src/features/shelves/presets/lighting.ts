@@ -5,11 +5,12 @@ import {
   type Ellipse,
   type Fill,
   fillEllipse,
+  fillPath,
   fillRect,
   type Rect,
 } from '../../../drawing/shapes';
 
-// Light and shadow are gradients, because blurs are slow on a raster surface.
+// Broad light and shadow are gradients, because large blurs are slow on a raster surface.
 // Colours are #RRGGBB or #RRGGBBAA.
 
 type Direction = 'down' | 'up' | 'right' | 'left';
@@ -72,5 +73,32 @@ export function drawGlow(canvas: SkCanvas, ellipse: Ellipse, color: string): voi
   const colors = GLOW_FALLOFF.map((factor) => scaleOpacity(color, factor));
   drawTransformed(canvas, { x, y, scaleY: radiusY / radiusX }, () =>
     fillEllipse(canvas, [0, 0, radiusX], createRadialGradient([0, 0], radiusX, colors)),
+  );
+}
+
+/** Grounds a prop whose base is centred on the origin. */
+export function drawContactShadow(canvas: SkCanvas, baseRadius: number): void {
+  drawGlow(canvas, [baseRadius * 0.25, 0, baseRadius * 1.7, baseRadius * 0.4], '#1E0F0680');
+}
+
+/** Shades `pathData` as a body of revolution about x = 0, lit from the left. */
+export function fillCylinder(
+  canvas: SkCanvas,
+  pathData: string,
+  radius: number,
+  color: string,
+): void {
+  const shading = ['#FFFFFF0D', '#FFFFFF59', '#FFFFFF0D', '#2010100F', '#20101047', '#20101033'];
+  fillPath(canvas, pathData, color);
+  fillPath(canvas, pathData, createLinearGradient([-radius, 0], [radius, 0], shading));
+}
+
+/** Adds the highlight and the core shadow of a glossy sphere over `pathData`. */
+export function shadeSphere(canvas: SkCanvas, pathData: string, radius: number): void {
+  const shading = ['#FFFFFF8C', '#FFFFFF1A', '#40183014', '#40183047', '#4018301A'];
+  const highlight: Coordinates = [-radius * 0.36, -radius * 0.42];
+  fillPath(canvas, pathData, createRadialGradient(highlight, radius * 1.7, shading));
+  drawTransformed(canvas, { x: -radius * 0.44, y: -radius * 0.54, degrees: -40 }, () =>
+    fillEllipse(canvas, [0, 0, radius * 0.22, radius * 0.1], '#FFFFFFCC'),
   );
 }

@@ -10,6 +10,7 @@ import {
 import { createRandomSource, type RandomSource } from './random';
 
 const AREA_PER_FIBER = 2600;
+const AREA_PER_SPECKLE = 1100;
 
 function drawFibers(
   canvas: SkCanvas,
@@ -70,4 +71,22 @@ export function drawBeam(canvas: SkCanvas, rect: Rect, color: string): void {
   fillRect(canvas, [x, y, 3, height], '#FFF3D840');
   fillRect(canvas, [x, y + height - 5, width, 5], '#2A12044D');
   fillRect(canvas, [x + width - 3, y, 3, height], '#2A120440');
+}
+
+/** Scatters the fine grit of plaster or paper over `rect`. */
+export function drawSpeckles(canvas: SkCanvas, rect: Rect, colors: string[]): void {
+  const [x, y, width, height] = rect;
+  const getRandom = createRandomSource(width + height);
+  const length = (width * height) / AREA_PER_SPECKLE / colors.length;
+  for (const color of colors) {
+    const speckles = Array.from({ length }, () =>
+      toRectPath([
+        Math.round(getRandom(x, x + width)),
+        Math.round(getRandom(y, y + height)),
+        Math.round(getRandom(2, 5)),
+        Math.round(getRandom(2, 3)),
+      ]),
+    );
+    fillPath(canvas, speckles.join(''), color);
+  }
 }
