@@ -1,11 +1,13 @@
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { useColorScheme } from 'react-native';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { PaperProvider } from 'react-native-paper';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import type { Store } from './data/store';
 import type { Services } from './services';
+import { FailureScreen } from './shell/failure-screen';
 import { RootStack } from './shell/root-stack';
 import { StartupGate } from './shell/startup-gate';
 import { ServicesContext } from './ui/contexts';
@@ -28,11 +30,13 @@ export function App({ services, onReady }: AppProps): ReactElement {
           <LanguageProvider>
             <PaperProvider theme={theme}>
               <StatusBar style="auto" />
-              <StartupGate onReady={onReady}>
-                <FeedbackProvider>
-                  <RootStack />
-                </FeedbackProvider>
-              </StartupGate>
+              <ErrorBoundary FallbackComponent={FailureScreen}>
+                <StartupGate onReady={onReady}>
+                  <FeedbackProvider>
+                    <RootStack />
+                  </FeedbackProvider>
+                </StartupGate>
+              </ErrorBoundary>
             </PaperProvider>
           </LanguageProvider>
         </KeyboardProvider>

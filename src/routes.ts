@@ -1,9 +1,15 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { Period } from './domain/periods';
+import type { FormDraft } from './domain/pull-form';
 import type { SourcePhoto, Subject } from './services';
 
-/** The parameter through which Trace returns its result to the form that opened it. */
-interface TraceResultParams {
+interface PullFormParams {
+  /** Starts a new form. */
+  photos?: SourcePhoto[];
+  seriesName?: string;
+  /** Resumes an unsaved form instead. */
+  draft?: FormDraft;
+  /** Set by Trace when it returns to the form. */
   tracedSubjects?: Subject[];
 }
 
@@ -11,8 +17,9 @@ export type RootStackParams = {
   Home: undefined;
   SeriesDetail: { seriesId: string };
   ItemDetail: { itemId: string };
-  Record: { photo: SourcePhoto; seriesName?: string } & TraceResultParams;
-  CutoutReview: { photo: SourcePhoto; seriesName?: string } & TraceResultParams;
+  /** Shows Bulk register for several `photos`. */
+  Record: PullFormParams;
+  CutoutReview: PullFormParams;
   /** With `itemId`, one traced toy becomes that item's main photo. With `returnTo`, several may be traced. */
   Trace: { photoPath: string } & ({ itemId: string } | { returnTo: 'Record' | 'CutoutReview' });
   ShelfEditor: { shelfId: string };
@@ -21,7 +28,8 @@ export type RootStackParams = {
   Duplicates: undefined;
   TradeCard: undefined;
   Journal: { period: Period };
-  EditSeries: { seriesId: string };
+  /** A null `seriesId` creates a series. */
+  EditSeries: { seriesId: string | null };
   EditItem: { itemId: string };
   EditPull: { pullId: string };
   MovePull: { pullId: string };

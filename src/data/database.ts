@@ -13,18 +13,42 @@ export interface Page {
   limit: number;
 }
 
-/** One connection behind one queue, so that no statement interleaves with a transaction. */
+/**
+ * One connection behind one queue, so that no statement interleaves with a transaction.
+ * Once damage is detected, every operation rejects with `databaseDamaged`.
+ */
 export interface Database {
   run<Result>(operation: DbOperation<Result>): Promise<Result>;
   runInTransaction<Result>(operation: DbOperation<Result>): Promise<Result>;
   close(): Promise<void>;
 }
 
+async function isIntact(connection: SqlConnection): Promise<boolean> {
+  const rows = await connection.query('pragma quick_check(1)', []).catch(() => []);
+  return rows[0]?.[0] === 'ok';
+}
+
 export function createDatabase(connection: SqlConnection): Database {
-  const enqueue = pLimit(1);
+  const runExclusively = pLimit(1);
   const db = drizzle(async (sql, parameters) => ({
     rows: await connection.query(sql, parameters),
   }));
+
+  let damageError: AppError | undefined;
+
+  // The integrity check reads the whole file, so it runs only after a statement has failed.
+  function enqueue<Result>(task: () => Promise<Result>): Promise<Result> {
+    return runExclusively(async () => {
+      if (damageError) throw damageError;
+      try {
+        return await task();
+      } catch (cause) {
+        if (cause instanceof AppError || (await isIntact(connection))) throw cause;
+        damageError = new AppError('databaseDamaged', { cause });
+        throw damageError;
+      }
+    });
+  }
 
   async function runTransaction<Result>(operation: DbOperation<Result>): Promise<Result> {
     await connection.execute('begin immediate');
@@ -40,9 +64,9 @@ export function createDatabase(connection: SqlConnection): Database {
   }
 
   return {
-    run: (operation) => enqueue(async () => operation(db)),
+    run: (operation) => enqueue(() => operation(db)),
     runInTransaction: (operation) => enqueue(() => runTransaction(operation)),
-    close: () => enqueue(() => connection.close()),
+    close: () => runExclusively(() => connection.close()),
   };
 }
 

@@ -4,7 +4,7 @@ import { toNameKey } from '../domain/names';
 import { type Db, requireFirstRow } from './database';
 import type { Rarity } from './rarities';
 import { items, rarities, unnamedCounters } from './schema';
-import { findSeriesByName, getSeries, type Series } from './series';
+import { getSeries, type Series } from './series';
 import type { Store } from './store';
 import { toOptionalNameColumns } from './text-columns';
 
@@ -21,14 +21,10 @@ export interface ItemDetail extends ItemSummary {
   placementCount: number;
 }
 
-export interface SeriesWithItems extends Series {
-  items: ItemSummary[];
-}
-
 /** The number of pulls of the `items` row in the enclosing query. */
 export const itemPullCount = sql<number>`(select count(*) from pulls where pulls.item_id = items.id)`;
 
-function listItemSummaries(db: Db, condition: SQL): Promise<ItemSummary[]> {
+export function listItemSummaries(db: Db, condition: SQL): Promise<ItemSummary[]> {
   return db
     .select({ ...getTableColumns(items), rarity: rarities, pullCount: itemPullCount })
     .from(items)
@@ -51,16 +47,6 @@ export async function getItemDetail(db: Db, itemId: string): Promise<ItemDetail>
     .from(items)
     .where(eq(items.id, itemId));
   return { ...item, ...requireFirstRow(totals), series: await getSeries(db, item.seriesId) };
-}
-
-export async function getSeriesWithItems(db: Db, seriesId: string): Promise<SeriesWithItems> {
-  const series = await getSeries(db, seriesId);
-  return { ...series, items: await listItemSummaries(db, eq(items.seriesId, seriesId)) };
-}
-
-export async function findSeriesWithItems(db: Db, name: string): Promise<SeriesWithItems | null> {
-  const series = await findSeriesByName(db, name);
-  return series && getSeriesWithItems(db, series.id);
 }
 
 /** A blank `name` matches no item. */

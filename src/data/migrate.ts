@@ -5,12 +5,8 @@ import { insertDefaults } from './defaults';
 import bundledMigrations from './migrations/bundle.json';
 
 async function readSchemaVersion(db: Db): Promise<number> {
-  try {
-    const [row] = await db.values<[number]>(sql`pragma user_version`);
-    return Number(row?.[0]);
-  } catch (cause) {
-    throw new AppError('databaseDamaged', { cause });
-  }
+  const [row] = await db.values<[number]>(sql`pragma user_version`);
+  return Number(row?.[0]);
 }
 
 /**
@@ -25,6 +21,8 @@ export async function migrateDatabase(
   const version = await database.run(readSchemaVersion);
   if (version > migrations.length) throw new AppError('databaseNewer');
   await database.run((db) => db.run(sql`pragma journal_mode = wal`));
+  // In KiB. The default of 2 MB is smaller than the indexes that a search reads at 50,000 pulls.
+  await database.run((db) => db.run(sql`pragma cache_size = -16000`));
 
   if (version < migrations.length) {
     // With foreign keys on, a migration that rebuilds a table would cascade its DROP TABLE.

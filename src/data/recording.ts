@@ -4,9 +4,10 @@ import { isComplete } from '../domain/completion';
 import { toCalendarDate } from '../domain/dates';
 import { toSeriesPrice } from '../domain/money';
 import { requireFirstRow } from './database';
+import { retainItemPhoto } from './item-photos';
 import { findOrInsertItem, getItem, type ItemSummary, type ItemTarget } from './items';
 import { getPullWithItem, listItemPulls, type PullValues } from './pulls';
-import { items, pulls } from './schema';
+import { drafts as formDrafts, items, pulls } from './schema';
 import { findOrInsertSeries, getSeries, type Series } from './series';
 import type { StagedPhoto } from './staging';
 import type { Store } from './store';
@@ -14,6 +15,8 @@ import { toNoteColumns } from './text-columns';
 
 export interface PullDraft extends ItemTarget {
   photo: StagedPhoto;
+  /** Drafts with equal `groupKey` become pulls of one item, even when they are unnamed. */
+  groupKey?: string;
   /** Undefined leaves the rarity of an existing item unchanged. */
   rarityId?: string | null;
 }
@@ -23,6 +26,10 @@ export interface PullBatch extends PullValues {
   /** Applies only when the series is new. */
   totalKinds: number | null;
   drafts: PullDraft[];
+  /** The photo that the drafts were cut out of. Each item keeps it among its photos. */
+  originalPhoto?: StagedPhoto;
+  /** The stored form that this save replaces. */
+  formDraftId?: string;
 }
 
 export interface RecordedPull {
@@ -43,8 +50,10 @@ export async function recordPulls(store: Store, batch: PullBatch): Promise<Recor
   for (const draft of batch.drafts) {
     drafts.push({ ...draft, photoPath: await draft.photo.resolvePath() });
   }
+  const originalPhotoPath = await batch.originalPhoto?.resolvePath();
 
   return store.write(async (db, createdAt) => {
+    if (batch.formDraftId) await db.delete(formDrafts).where(eq(formDrafts.id, batch.formDraftId));
     const seriesBefore = await findOrInsertSeries(
       db,
       {
@@ -63,11 +72,20 @@ export async function recordPulls(store: Store, batch: PullBatch): Promise<Recor
     };
 
     const recordedPulls: RecordedPull[] = [];
-    for (const { photoPath, rarityId, ...target } of drafts) {
-      const itemId = await findOrInsertItem(db, target, { seriesId, photoPath, createdAt });
-      if (rarityId !== undefined)
+    const itemIdsByGroup = new Map<string, string>();
+    const batchId = nanoid();
+    for (const [index, draft] of drafts.entries()) {
+      // The pulls of a batch have equal timestamps, so their ids carry their order.
+      const pullId = `${batchId}${String(index).padStart(2, '0')}`;
+      const { photoPath, rarityId, groupKey = pullId } = draft;
+      const itemId =
+        itemIdsByGroup.get(groupKey) ??
+        (await findOrInsertItem(db, draft, { seriesId, photoPath, createdAt }));
+      itemIdsByGroup.set(groupKey, itemId);
+      if (rarityId !== undefined) {
         await db.update(items).set({ rarityId }).where(eq(items.id, itemId));
-      const pullId = nanoid();
+      }
+      if (originalPhotoPath) await retainItemPhoto(db, itemId, originalPhotoPath);
       await db.insert(pulls).values({ id: pullId, itemId, photoPath, ...sharedColumns });
       recordedPulls.push({ pullId, item: await getItem(db, itemId) });
     }

@@ -1,7 +1,7 @@
 import { count, sql } from 'drizzle-orm';
 import { type Db, requireFirstRow } from './database';
 import { insertDefaults } from './defaults';
-import { rarities, series, settings, shelves } from './schema';
+import { drafts, rarities, series, settings, shelves } from './schema';
 import type { Store } from './store';
 
 export interface CollectionTotals {
@@ -29,7 +29,7 @@ export async function getCollectionTotals(db: Db): Promise<CollectionTotals> {
 export async function deleteAllData(store: Store): Promise<void> {
   await store.write(async (db) => {
     // The remaining tables cascade from these.
-    for (const table of [shelves, series, rarities, settings]) await db.delete(table);
+    for (const table of [drafts, shelves, series, rarities, settings]) await db.delete(table);
     await insertDefaults(db);
   });
   await store.services.files.deleteAllFiles();

@@ -11,6 +11,7 @@ import {
   uniqueIndex,
 } from 'drizzle-orm/sqlite-core';
 import * as limits from '../domain/limits';
+import type { PullFormValues } from '../domain/pull-form';
 
 function isBetween(value: AnySQLiteColumn | SQL, min: number, max: number): SQL {
   return sql`${value} between ${sql.raw(`${min} and ${max}`)}`;
@@ -42,10 +43,16 @@ export const series = sqliteTable(
     pullCount: integer('pull_count').notNull().default(0),
     spend: integer('spend').notNull().default(0),
     lastRecordedAt: text('last_recorded_at').notNull(),
+    // From 0 to 1, or -1 without a total.
+    completionRatio: real('completion_ratio').generatedAlwaysAs(
+      sql`coalesce(min(1.0, 1.0 * owned_kinds / total_kinds), -1)`,
+    ),
   },
   (table) => [
     index('series_by_cover').on(table.coverItemId),
     index('series_by_recency').on(table.lastRecordedAt, table.id),
+    index('series_by_completion').on(table.completionRatio, table.lastRecordedAt, table.id),
+    index('series_by_spend').on(table.spend, table.lastRecordedAt, table.id),
     check('series_name', hasLength(table.name, 1, limits.MAX_NAME_LENGTH)),
     check('series_default_price', isIntegerBetween(table.defaultPrice, 0, limits.MAX_AMOUNT)),
     check('series_total_kinds', isIntegerBetween(table.totalKinds, 1, limits.MAX_TOTAL_KINDS)),
@@ -90,6 +97,7 @@ export const items = sqliteTable(
   (table) => [
     uniqueIndex('items_by_name').on(table.seriesId, table.nameKey),
     index('items_by_creation').on(table.seriesId, table.createdAt),
+    index('items_by_search_key').on(table.seriesId, table.searchKey),
     index('items_by_rarity').on(table.rarityId),
     index('items_by_photo').on(table.photoPath),
     check('items_name', hasLength(table.name, 0, limits.MAX_NAME_LENGTH)),
@@ -124,6 +132,9 @@ export const pulls = sqliteTable(
     index('pulls_by_item').on(table.itemId, table.date, table.createdAt, table.id),
     index('pulls_by_date').on(table.date, table.createdAt, table.id),
     index('pulls_by_photo').on(table.photoPath),
+    index('pulls_by_note')
+      .on(table.noteSearchKey, table.itemId)
+      .where(sql`note_search_key <> ''`),
     check('pulls_date', sql`${table.date} is date(${table.date}, '+0 days')`),
     check('pulls_amount', isIntegerBetween(table.amount, 0, limits.MAX_AMOUNT)),
     check('pulls_note', hasLength(table.note, 0, limits.MAX_NOTE_LENGTH)),
@@ -223,6 +234,24 @@ export const settings = sqliteTable(
     check('settings_symbol', hasLength(table.currencySymbol, 1, limits.MAX_CURRENCY_SYMBOL_LENGTH)),
     check('settings_budget', isIntegerBetween(table.monthlyBudget, 0, limits.MAX_MONTHLY_BUDGET)),
   ],
+);
+
+/** An unsaved Record, Bulk register or Cut-out review form. */
+export const drafts = sqliteTable('drafts', {
+  id: text('id').primaryKey(),
+  values: text('form_values', { mode: 'json' }).$type<PullFormValues>().notNull(),
+});
+
+export const draftPhotos = sqliteTable(
+  'draft_photos',
+  {
+    draftId: text('draft_id')
+      .notNull()
+      .references(() => drafts.id, { onDelete: 'cascade' }),
+    photoKey: text('photo_key').notNull(),
+    photoPath: text('photo_path').notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.draftId, table.photoKey] })],
 );
 
 /**

@@ -1,12 +1,12 @@
-import { desc, eq, sql } from 'drizzle-orm';
+import { desc, eq } from 'drizzle-orm';
 import { nanoid } from 'nanoid';
 import { AppError } from '../domain/errors';
-import { toNameKey, toSearchKey } from '../domain/names';
+import { toNameKey } from '../domain/names';
 import { type Db, requireFirstRow } from './database';
 import { series } from './schema';
 import { getSettings } from './settings';
 import type { Store } from './store';
-import { toNameColumns } from './text-columns';
+import { containsText, toNameColumns } from './text-columns';
 
 export type Series = typeof series.$inferSelect;
 
@@ -34,7 +34,7 @@ export function listRecentSeries(db: Db, searchText: string, limit: number): Pro
   return db
     .select()
     .from(series)
-    .where(sql`instr(${series.searchKey}, ${toSearchKey(searchText)}) > 0`)
+    .where(containsText(series.searchKey, searchText))
     .orderBy(desc(series.lastRecordedAt), desc(series.id))
     .limit(limit);
 }
@@ -56,6 +56,13 @@ export async function findOrInsertSeries(
     lastRecordedAt: timestamp,
   };
   return requireFirstRow(await db.insert(series).values(row).returning());
+}
+
+export function createSeries(store: Store, values: SeriesValues): Promise<Series> {
+  return store.write(async (db, timestamp) => {
+    if (await findSeriesByName(db, values.name)) throw new AppError('seriesNameTaken');
+    return findOrInsertSeries(db, values, timestamp);
+  });
 }
 
 export function updateSeries(

@@ -55,9 +55,24 @@ export async function writeStagedPhoto(
   }
 }
 
+/** Never rejects: the system purges its temporary directory, so a failure needs no retry. */
+export async function deleteSourceFiles(store: Store, sources: SourcePhoto[]): Promise<void> {
+  await Promise.allSettled(sources.map(({ uri }) => store.services.files.deleteTemporaryFile(uri)));
+}
+
 /** Starts staging at once. A write failure is reported only by `resolvePath`, after its retry. */
-export function stagePhoto(store: Store, source: SourcePhoto): StagedPhoto {
-  const firstAttempt = writeStagedPhoto(store, source);
+export function stagePhoto(
+  store: Store,
+  source: SourcePhoto,
+  onWritten?: (photoPath: string) => void,
+): StagedPhoto {
+  async function writePhoto(): Promise<string> {
+    const photoPath = await writeStagedPhoto(store, source);
+    onWritten?.(photoPath);
+    return photoPath;
+  }
+
+  const firstAttempt = writePhoto();
   let stagedPath = firstAttempt.catch(() => null);
 
   return {
@@ -67,15 +82,28 @@ export function stagePhoto(store: Store, source: SourcePhoto): StagedPhoto {
       (error: AppError) => (error.code === 'photoWriteFailed' ? null : error),
     ),
     resolvePath() {
-      const attempt = stagedPath.then((photoPath) => photoPath ?? writeStagedPhoto(store, source));
+      const attempt = stagedPath.then((photoPath) => photoPath ?? writePhoto());
       stagedPath = attempt.catch(() => null);
       return attempt;
     },
     async release() {
+      // Deleting the source first makes an attempt that is still queued fail without decoding.
+      await deleteSourceFiles(store, [source]);
       const photoPath = await stagedPath;
       if (photoPath !== null) await releasePhoto(store, photoPath);
-      // The system purges its temporary directory, so a failed deletion needs no retry.
-      await store.services.files.deleteTemporaryFile(source.uri).catch(() => undefined);
     },
+  };
+}
+
+/** Wraps a photo of a stored draft. The draft's row keeps the file, and deleting it releases the file. */
+export function restoreStagedPhoto(store: Store, photoPath: string): StagedPhoto {
+  const { files } = store.services;
+  return {
+    source: { uri: files.getUri(photoPath), width: 0, height: 0 },
+    sourceError: files
+      .hasFile(photoPath)
+      .then((isPresent) => (isPresent ? null : new AppError('photoUnreadable'))),
+    resolvePath: async () => photoPath,
+    release: async () => undefined,
   };
 }

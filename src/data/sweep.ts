@@ -2,7 +2,7 @@ import { eq, exists, inArray, or, sql } from 'drizzle-orm';
 import { deletePhotoFiles } from '../photos/files';
 import type { FileService } from '../services';
 import type { Database, Db } from './database';
-import { itemPhotos, items, pulls, shelves, sweepCandidates } from './schema';
+import { draftPhotos, itemPhotos, items, pulls, shelves, sweepCandidates } from './schema';
 
 const BATCH_SIZE = 20;
 
@@ -12,6 +12,7 @@ const PHOTO_COLUMNS = [
   pulls.photoPath,
   itemPhotos.photoPath,
   shelves.backgroundRef,
+  draftPhotos.photoPath,
 ];
 
 function listReleasedPhotos(db: Db): Promise<{ photoPath: string; isReferenced: boolean }[]> {

@@ -1,3 +1,4 @@
+import { type Column, type SQL, sql } from 'drizzle-orm';
 import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from '../domain/limits';
 import { parseOptionalText, parseRequiredText, toNameKey, toSearchKey } from '../domain/names';
 
@@ -23,4 +24,9 @@ export function toOptionalNameColumns(input: string): NameColumns<string | null>
 export function toNoteColumns(input: string): { note: string; noteSearchKey: string } {
   const note = parseOptionalText(input, MAX_NOTE_LENGTH);
   return { note, noteSearchKey: toSearchKey(note) };
+}
+
+/** Unlike LIKE, it gives no character of `searchText` a special meaning. */
+export function containsText(searchKeyColumn: Column, searchText: string): SQL {
+  return sql`instr(${searchKeyColumn}, ${toSearchKey(searchText)}) > 0`;
 }

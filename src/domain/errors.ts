@@ -9,6 +9,7 @@ export type ErrorCode =
   | 'databaseInUse'
   | 'databaseNewer'
   | 'itemNameTaken'
+  | 'nothingToSave'
   | 'photoTooLarge'
   | 'photoUnreadable'
   | 'photoWriteFailed'

@@ -1,6 +1,7 @@
 import { type ComponentType, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CatalogueView } from '../features/catalogue/catalogue-view';
+import { DraftBanner } from '../features/record/draft-banner';
 import { SettingsView } from '../features/settings/settings-view';
 import { ShelvesView } from '../features/shelves/shelves-view';
 import { StatsView } from '../features/stats/stats-view';
@@ -29,6 +30,7 @@ export function HomeScreen(): ReactElement {
       hasFloatingButton={viewName === 'catalogue' || viewName === 'shelves'}
       footer={<SegmentedControl segments={segments} value={viewName} onChange={setViewName} />}
     >
+      {viewName === 'catalogue' && <DraftBanner />}
       <ActiveView />
     </Screen>
   );

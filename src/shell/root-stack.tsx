@@ -45,6 +45,7 @@ export function RootStack(): ReactElement {
         <Stack.Screen name="Journal" component={JournalScreen} />
         <Stack.Group screenOptions={{ presentation: 'modal' }}>
           <Stack.Screen name="Record" component={RecordScreen} />
+          <Stack.Screen name="CutoutReview" component={RecordScreen} />
           <Stack.Screen name="EditSeries" component={EditSeriesScreen} />
           <Stack.Screen name="EditItem" component={EditItemScreen} />
           <Stack.Screen name="EditPull" component={EditPullScreen} />

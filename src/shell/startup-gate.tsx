@@ -1,50 +1,40 @@
 import { type QueryClient, QueryClientProvider, useQuery } from '@tanstack/react-query';
 import { type PropsWithChildren, type ReactNode, useEffect, useState } from 'react';
+import { useErrorBoundary } from 'react-error-boundary';
 import { getSettings } from '../data/settings';
 import { openStore, type Store } from '../data/store';
 import { SettingsContext, StoreContext, useServices, useStore } from '../ui/contexts';
 import { createQueryClient } from '../ui/queries';
-import { FailureScreen } from './failure-screen';
-
-type Startup =
-  | { status: 'opening' }
-  | { status: 'failed'; error: unknown }
-  | { status: 'open'; store: Store; queryClient: QueryClient };
 
 function SettingsProvider({ children }: PropsWithChildren): ReactNode {
   const store = useStore();
-  const { data, error } = useQuery({
-    queryKey: ['settings'],
-    queryFn: () => store.read(getSettings),
-  });
-  if (data) return <SettingsContext value={data}>{children}</SettingsContext>;
-  return error && <FailureScreen error={error} />;
+  const { data } = useQuery({ queryKey: ['settings'], queryFn: () => store.read(getSettings) });
+  return data && <SettingsContext value={data}>{children}</SettingsContext>;
 }
 
-/** Renders `children` once the collection is open. */
+/** Renders `children` once the collection is open, and closes it on unmount. */
 export function StartupGate({
   onReady,
   children,
 }: PropsWithChildren<{ onReady?: (store: Store) => void }>): ReactNode {
   const services = useServices();
-  const [startup, setStartup] = useState<Startup>({ status: 'opening' });
+  const { showBoundary } = useErrorBoundary();
+  const [opened, setOpened] = useState<{ store: Store; queryClient: QueryClient } | null>(null);
 
   useEffect(() => {
-    openStore(services).then(
-      (store) => {
-        setStartup({ status: 'open', store, queryClient: createQueryClient(store) });
-        onReady?.(store);
-        void store.sweep();
-      },
-      (error: unknown) => setStartup({ status: 'failed', error }),
-    );
-  }, [services, onReady]);
+    const opening = openStore(services).then((store) => {
+      setOpened({ store, queryClient: createQueryClient(store) });
+      onReady?.(store);
+      void store.sweep();
+      return store;
+    }, showBoundary);
+    return () => void opening.then((store) => store?.database.close());
+  }, [services, onReady, showBoundary]);
 
-  if (startup.status === 'opening') return null;
-  if (startup.status === 'failed') return <FailureScreen error={startup.error} />;
+  if (!opened) return null;
   return (
-    <StoreContext value={startup.store}>
-      <QueryClientProvider client={startup.queryClient}>
+    <StoreContext value={opened.store}>
+      <QueryClientProvider client={opened.queryClient}>
         <SettingsProvider>{children}</SettingsProvider>
       </QueryClientProvider>
     </StoreContext>

@@ -1,5 +1,5 @@
 import { expect, test } from '../support/app';
-import { createLedger } from '../support/ledger';
+import { BAKERY_LEDGER, createLedger } from '../support/ledger';
 
 test('a covered Catalogue stays virtualised and keeps its scroll position', async ({
   app,
@@ -21,4 +21,30 @@ test('a covered Catalogue stays virtualised and keeps its scroll position', asyn
   expect(await grid.locator('img').count()).toBeLessThan(30);
   await app.pressButtons('Back');
   await expect(app.getText('Series 0')).toBeInViewport();
+});
+
+test('whether a toy is owned takes one tap and its name', async ({ app, page }) => {
+  await app.loadLedger(BAKERY_LEDGER);
+  await app.getField('Search').click();
+  await page.keyboard.type('MELON');
+  await expect(app.getButton(/Melon Pan/)).toContainText('×2');
+  await expect(app.getButton(/Melon Pan/).locator('img')).toBeVisible();
+  await page.keyboard.type(' soda');
+  await expect(app.getText('Nothing in your collection matches.')).toBeVisible();
+});
+
+test('the series can be sorted and filtered', async ({ app, page }) => {
+  await app.loadLedger(
+    createLedger([
+      { name: 'Bakery', pullCounts: { Toast: 2 } },
+      { name: 'Cat Hats', pullCounts: { Chef: 1 } },
+    ]),
+  );
+  const getLeftEdge = async (name) => (await app.getText(name).boundingBox()).x;
+  await app.pressButtons('Sort: Recent', 'Name');
+  await expect
+    .poll(async () => (await getLeftEdge('Bakery')) < (await getLeftEdge('Cat Hats')))
+    .toBe(true);
+  await app.pressButtons('Has duplicates');
+  await expect(page.getByTestId('grid').getByRole('button')).toHaveText([/Bakery/]);
 });

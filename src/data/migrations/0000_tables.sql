@@ -1,3 +1,16 @@
+CREATE TABLE `draft_photos` (
+	`draft_id` text NOT NULL,
+	`photo_key` text NOT NULL,
+	`photo_path` text NOT NULL,
+	PRIMARY KEY(`draft_id`, `photo_key`),
+	FOREIGN KEY (`draft_id`) REFERENCES `drafts`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `drafts` (
+	`id` text PRIMARY KEY NOT NULL,
+	`form_values` text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `item_photos` (
 	`item_id` text NOT NULL,
 	`photo_path` text NOT NULL,
@@ -28,6 +41,7 @@ CREATE TABLE `items` (
 --> statement-breakpoint
 CREATE UNIQUE INDEX `items_by_name` ON `items` (`series_id`,`name_key`);--> statement-breakpoint
 CREATE INDEX `items_by_creation` ON `items` (`series_id`,`created_at`);--> statement-breakpoint
+CREATE INDEX `items_by_search_key` ON `items` (`series_id`,`search_key`);--> statement-breakpoint
 CREATE INDEX `items_by_rarity` ON `items` (`rarity_id`);--> statement-breakpoint
 CREATE INDEX `items_by_photo` ON `items` (`photo_path`);--> statement-breakpoint
 CREATE TABLE `missing_kinds` (
@@ -79,6 +93,7 @@ CREATE TABLE `pulls` (
 CREATE INDEX `pulls_by_item` ON `pulls` (`item_id`,`date`,`created_at`,`id`);--> statement-breakpoint
 CREATE INDEX `pulls_by_date` ON `pulls` (`date`,`created_at`,`id`);--> statement-breakpoint
 CREATE INDEX `pulls_by_photo` ON `pulls` (`photo_path`);--> statement-breakpoint
+CREATE INDEX `pulls_by_note` ON `pulls` (`note_search_key`,`item_id`) WHERE note_search_key <> '';--> statement-breakpoint
 CREATE TABLE `rarities` (
 	`id` text PRIMARY KEY NOT NULL,
 	`label` text NOT NULL,
@@ -101,6 +116,7 @@ CREATE TABLE `series` (
 	`pull_count` integer DEFAULT 0 NOT NULL,
 	`spend` integer DEFAULT 0 NOT NULL,
 	`last_recorded_at` text NOT NULL,
+	`completion_ratio` real GENERATED ALWAYS AS (coalesce(min(1.0, 1.0 * owned_kinds / total_kinds), -1)) VIRTUAL,
 	FOREIGN KEY (`cover_item_id`) REFERENCES `items`(`id`) ON UPDATE no action ON DELETE set null,
 	CONSTRAINT "series_name" CHECK(length("series"."name") between 1 and 60),
 	CONSTRAINT "series_default_price" CHECK("series"."default_price" = cast("series"."default_price" as integer) and "series"."default_price" between 0 and 100000),
@@ -110,6 +126,8 @@ CREATE TABLE `series` (
 CREATE UNIQUE INDEX `series_name_key_unique` ON `series` (`name_key`);--> statement-breakpoint
 CREATE INDEX `series_by_cover` ON `series` (`cover_item_id`);--> statement-breakpoint
 CREATE INDEX `series_by_recency` ON `series` (`last_recorded_at`,`id`);--> statement-breakpoint
+CREATE INDEX `series_by_completion` ON `series` (`completion_ratio`,`last_recorded_at`,`id`);--> statement-breakpoint
+CREATE INDEX `series_by_spend` ON `series` (`spend`,`last_recorded_at`,`id`);--> statement-breakpoint
 CREATE TABLE `settings` (
 	`id` integer PRIMARY KEY NOT NULL,
 	`default_price` integer NOT NULL,

@@ -111,3 +111,7 @@ END;
 CREATE TRIGGER items_fill_missing_kind_on_update AFTER UPDATE OF series_id, name_key ON items BEGIN
   DELETE FROM missing_kinds WHERE series_id = new.series_id AND name_key = new.name_key;
 END;
+--> statement-breakpoint
+CREATE TRIGGER draft_photos_release_photo_on_delete AFTER DELETE ON draft_photos BEGIN
+  INSERT INTO sweep_candidates VALUES (old.photo_path, 'released') ON CONFLICT DO NOTHING;
+END;

@@ -1,24 +1,67 @@
-import type { ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { listCatalogue } from '../../data/catalogue';
+import { ScrollView } from 'react-native';
+import {
+  type CatalogueQuery,
+  type ItemEntry,
+  listCatalogue,
+  type SeriesEntry,
+} from '../../data/catalogue';
+import { listRecentSeries } from '../../data/series';
 import { AddPullButton } from '../../ui/components/add-pull-button';
+import { AppButton } from '../../ui/components/buttons';
 import { EmptyState } from '../../ui/components/empty-state';
 import { Grid } from '../../ui/components/grid';
-import { usePagedRead } from '../../ui/queries';
+import { ItemCard } from '../../ui/components/item-card';
+import { usePagedRead, useRead } from '../../ui/queries';
+import { CatalogueToolbar } from './catalogue-toolbar';
 import { SeriesCard } from './series-card';
 
 export function CatalogueView(): ReactElement | null {
   const { t } = useTranslation();
-  const { rows, loadNextPage } = usePagedRead(['catalogue'], listCatalogue);
+  const navigation = useNavigation();
+  const [query, setQuery] = useState<CatalogueQuery>({
+    searchText: '',
+    sort: 'recent',
+    filter: null,
+  });
+  const isEmpty = useRead(
+    ['isCatalogueEmpty'],
+    async (db) => (await listRecentSeries(db, '', 1)).length === 0,
+  );
+  const { rows, loadNextPage } = usePagedRead(['catalogue', query], (db, page) =>
+    listCatalogue(db, query, page),
+  );
   if (!rows) return null;
+
+  function renderEntry(entry: SeriesEntry | ItemEntry): ReactElement {
+    if (!('seriesName' in entry)) return <SeriesCard series={entry} />;
+    const { pullCount, seriesName } = entry;
+    return <ItemCard item={entry} caption={t('catalogue.ownedIn', { pullCount, seriesName })} />;
+  }
+
   return (
     <>
-      {rows.length === 0 ? (
-        <EmptyState message={t('catalogue.empty')} />
+      {isEmpty ? (
+        <EmptyState message={t('catalogue.empty')}>
+          <AppButton onPress={() => navigation.navigate('EditSeries', { seriesId: null })}>
+            {t('series.create')}
+          </AppButton>
+        </EmptyState>
       ) : (
+        <CatalogueToolbar query={query} onChange={setQuery} />
+      )}
+      {!isEmpty && rows.length === 0 && (
+        <ScrollView keyboardDismissMode="on-drag">
+          <EmptyState message={t('catalogue.noMatches')} />
+        </ScrollView>
+      )}
+      {rows.length > 0 && (
         <Grid
           rows={rows}
-          renderCell={(series) => <SeriesCard series={series} />}
+          renderCell={renderEntry}
+          scrollResetKey={query}
           onEndReached={loadNextPage}
         />
       )}

@@ -10,7 +10,7 @@ import { useStore } from '../../ui/contexts';
 import { Field } from '../../ui/forms/field';
 import { FormScreen } from '../../ui/forms/form-screen';
 import { ItemOptions } from '../../ui/forms/photo-options';
-import { RarityChips } from '../../ui/forms/rarity-chips';
+import { RarityChips, RarityField } from '../../ui/forms/rarity-chips';
 import { useFieldSchemas } from '../../ui/forms/schemas';
 import { SeriesField, useSelectedSeries } from '../../ui/forms/series-field';
 import { TextField } from '../../ui/forms/text-field';
@@ -55,8 +55,8 @@ function EditItemForm({
   const { formatItemName } = useFormatter();
   const { confirmMerge } = useItemConfirmations();
   const schema = z.object({
-    name: fields.itemName,
-    seriesName: fields.seriesName,
+    name: fields.optionalName,
+    seriesName: fields.requiredName,
     rarityId: z.string().nullable(),
   });
   const form = useForm({
@@ -101,7 +101,9 @@ function EditItemForm({
         onChange={setPhotoEdit}
       />
       <TextField name="name" label={t('forms.itemName')} placeholder={t('forms.optional')} />
-      <RarityChips rarityId={rarityId} onChange={setRarityId} />
+      <RarityField>
+        <RarityChips rarityId={rarityId} onChange={setRarityId} />
+      </RarityField>
       <SeriesField />
       <MergeOptions
         itemId={item.id}

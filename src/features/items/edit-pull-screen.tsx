@@ -18,9 +18,9 @@ import { Photo } from '../../ui/components/photo';
 import { useStore } from '../../ui/contexts';
 import { DateField } from '../../ui/forms/date-field';
 import { FormScreen } from '../../ui/forms/form-screen';
+import { NoteField } from '../../ui/forms/note-field';
 import { AmountField } from '../../ui/forms/number-fields';
 import { useFieldSchemas } from '../../ui/forms/schemas';
-import { TextField } from '../../ui/forms/text-field';
 import { useFormLifecycle } from '../../ui/forms/use-form-lifecycle';
 import { useInitialRead } from '../../ui/queries';
 import { radius } from '../../ui/theme';
@@ -65,7 +65,7 @@ function EditPullForm({ pull }: { pull: PullWithItem }): ReactElement {
         defaultAmount={pull.item.series.defaultPrice}
       />
       <DateField />
-      <TextField name="note" label={t('forms.note')} placeholder={t('forms.notePlaceholder')} />
+      <NoteField />
       <AppButton
         mode="outlined"
         icon="swap-horizontal"

@@ -1,9 +1,11 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import type { ItemDetail } from '../../data/items';
 import { BadgeCorner, PullCountBadge, RarityBadge } from '../../ui/components/badges';
+import { AppButton } from '../../ui/components/buttons';
 import { Caption } from '../../ui/components/caption';
 import { Panel } from '../../ui/components/panel';
 import { Photo } from '../../ui/components/photo';
@@ -12,6 +14,7 @@ import { layout, radius, spacing } from '../../ui/theme';
 
 export function ItemHeader({ item }: { item: ItemDetail }): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { formatItemName, formatMoney } = useFormatter();
   return (
     <View style={styles.header}>
@@ -32,6 +35,15 @@ export function ItemHeader({ item }: { item: ItemDetail }): ReactElement {
           <Caption>{t('items.totalSpent')}</Caption>
           <Text variant="titleLarge">{formatMoney(item.spend)}</Text>
         </View>
+        <AppButton
+          mode="contained-tonal"
+          icon="lasso"
+          onPress={() =>
+            navigation.navigate('Trace', { photoPath: item.photoPath, itemId: item.id })
+          }
+        >
+          {t('common.traceToy')}
+        </AppButton>
       </Panel>
       <Text role="heading" variant="titleMedium">
         {t('common.pullCount', { count: item.pullCount })}

@@ -10,6 +10,7 @@ import { Field } from '../../ui/forms/field';
 import { PhotoField } from '../../ui/forms/photo-field';
 import { PhotoOptions } from '../../ui/forms/photo-options';
 import { useRead } from '../../ui/queries';
+import { layout } from '../../ui/theme';
 
 export interface PhotoEdit {
   /** The path of one of the item's photos, or a newly picked photo. */
@@ -35,7 +36,7 @@ export function ItemPhotoEditor({
   const photoPaths = useRead(['itemPhotos', itemId], (db) => listItemPhotoPaths(db, itemId)) ?? [];
   const options = photoPaths.map((photoPath, index) => ({
     id: photoPath,
-    photoPath,
+    image: <Photo photoPath={photoPath} style={layout.fill} />,
     label: t('items.photoOption', { number: index + 1 }),
   }));
   const isStored = typeof photo === 'string';

@@ -24,8 +24,8 @@ function MovePullForm({
   const store = useStore();
   const fields = useFieldSchemas();
   const schema = z.object({
-    seriesName: fields.seriesName,
-    name: fields.itemName,
+    seriesName: fields.requiredName,
+    name: fields.optionalName,
     itemId: z.string().nullable(),
   });
   const form = useForm({

@@ -1,73 +1,52 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { type ReactElement, useState } from 'react';
-import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
-import { recordPulls } from '../../data/recording';
+import { nanoid } from 'nanoid';
+import { type ReactElement, useEffect, useState } from 'react';
+import type { Store } from '../../data/store';
+import { toCalendarDate } from '../../domain/dates';
+import { createPullRow, type FormDraft, type PullFormValues } from '../../domain/pull-form';
 import type { ScreenProps } from '../../routes';
-import { SourcePreview } from '../../ui/components/source-preview';
 import { useStore } from '../../ui/contexts';
-import { FormScreen } from '../../ui/forms/form-screen';
-import { PhotoField } from '../../ui/forms/photo-field';
-import { useFieldSchemas } from '../../ui/forms/schemas';
-import { useFormLifecycle } from '../../ui/forms/use-form-lifecycle';
-import { useStagedPhoto } from '../../ui/hooks/use-staged-photo';
-import { useToday } from '../../ui/hooks/use-today';
-import { layout } from '../../ui/theme';
-import { RecordFields } from './record-fields';
-import { useResultAnnouncer } from './use-result-announcer';
+import { createFormPhotos, type FormPhotos, FormPhotosContext } from './form-photos';
+import { PullForm } from './pull-form';
 
-export function RecordScreen({ route }: ScreenProps<'Record'>): ReactElement {
-  const { t } = useTranslation();
+type RecordScreenProps = ScreenProps<'Record' | 'CutoutReview'>;
+
+/** Resumes the route's draft, or starts staging its photos for a new one. */
+function openForm(
+  store: Store,
+  { name, params }: RecordScreenProps['route'],
+): { photos: FormPhotos; draft: FormDraft } {
+  const photos = createFormPhotos(store, params.draft?.photoPaths);
+  if (params.draft) return { photos, draft: params.draft };
+
+  const photoKeys = (params.photos ?? []).map(photos.addPhoto);
+  const photoValues: Pick<PullFormValues, 'mode' | 'originalPhotoKey' | 'rows'> =
+    name === 'CutoutReview'
+      ? { mode: 'cutout', originalPhotoKey: photoKeys[0] ?? null, rows: [] }
+      : {
+          mode: photoKeys.length > 1 ? 'bulk' : 'single',
+          originalPhotoKey: null,
+          rows: photoKeys.map((photoKey) => createPullRow(photoKey)),
+        };
+  const date = toCalendarDate(store.services.clock.getCurrentTime());
+  const values = {
+    ...photoValues,
+    seriesName: params.seriesName ?? '',
+    totalKinds: '',
+    amount: '',
+    date,
+    note: '',
+  };
+  return { photos, draft: { id: nanoid(), values, photoPaths: {} } };
+}
+
+/** Record, Bulk register and Cut-out review: three modes of one form. */
+export function RecordScreen({ route }: RecordScreenProps): ReactElement {
   const store = useStore();
-  const fields = useFieldSchemas();
-  const announceResult = useResultAnnouncer();
-  const [photo, setPhoto] = useState(route.params.photo);
-  const staging = useStagedPhoto(photo);
-  const schema = z.object({
-    seriesName: fields.seriesName,
-    totalKinds: fields.totalKinds,
-    itemId: z.string().nullable(),
-    name: fields.itemName,
-    rarityId: z.string().nullish(),
-    amount: fields.amount,
-    date: z.string(),
-    note: fields.note,
-  });
-  const form = useForm({
-    resolver: zodResolver(schema),
-    defaultValues: {
-      seriesName: route.params.seriesName ?? '',
-      totalKinds: '',
-      itemId: null,
-      name: '',
-      amount: '',
-      date: useToday(),
-      note: '',
-    },
-  });
-  // The photo alone is unsaved input: a camera shot exists nowhere else.
-  const lifecycle = useFormLifecycle(true);
-
-  async function savePull({
-    itemId,
-    name,
-    rarityId,
-    ...batch
-  }: z.output<typeof schema>): Promise<void> {
-    const draft = { itemId, name, rarityId, photo: staging.getStagedPhoto() };
-    announceResult(await recordPulls(store, { ...batch, drafts: [draft] }));
-    lifecycle.finish();
-  }
-
+  const [{ photos, draft }] = useState(() => openForm(store, route));
+  useEffect(() => photos.releaseAll, [photos]);
   return (
-    <FormScreen title={t('record.title')} form={form} lifecycle={lifecycle} onSubmit={savePull}>
-      <PhotoField
-        preview={<SourcePreview source={photo} style={layout.fill} />}
-        sourceError={staging.sourceError}
-        onReplace={setPhoto}
-      />
-      <RecordFields />
-    </FormScreen>
+    <FormPhotosContext value={photos}>
+      <PullForm draft={draft} tracedSubjects={route.params.tracedSubjects} />
+    </FormPhotosContext>
   );
 }

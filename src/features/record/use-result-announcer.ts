@@ -1,13 +1,21 @@
 import { useTranslation } from 'react-i18next';
-import type { RecordResult } from '../../data/recording';
 import { useFeedback } from '../../ui/feedback/feedback-provider';
+import type { SaveResult } from './save-pull-form';
 
-/** Returns a function that tells the user whether a saved pull was new or a duplicate. */
-export function useResultAnnouncer(): (result: RecordResult) => void {
+/** Returns a function that tells the user which saved pulls were new and which were duplicates. */
+export function useResultAnnouncer(): (result: SaveResult) => void {
   const { t } = useTranslation();
   const { showNotice, setCompletedSeriesName } = useFeedback();
 
-  function formatResult({ series, pulls }: RecordResult): string {
+  function formatResult({ series, pulls }: SaveResult): string {
+    if (pulls.length > 1) {
+      const newCount = pulls.filter((pull) => pull.item.pullCount === 1).length;
+      return t('record.batchSaved', {
+        pullCount: pulls.length,
+        newCount,
+        count: pulls.length - newCount,
+      });
+    }
     const { ownedKinds, totalKinds } = series;
     const pullCount = pulls[0]?.item.pullCount ?? 1;
     if (pullCount > 1) return t('common.duplicateRecorded', { pullCount });
@@ -16,7 +24,10 @@ export function useResultAnnouncer(): (result: RecordResult) => void {
   }
 
   return (result) => {
-    showNotice(formatResult(result));
+    const skippedLines = result.skippedRowNumbers.map((number) =>
+      t('record.rowSkipped', { number }),
+    );
+    showNotice([formatResult(result), ...skippedLines].join('\n'));
     if (result.didCompleteSeries) setCompletedSeriesName(result.series.name);
   };
 }

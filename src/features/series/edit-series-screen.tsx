@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { getSeriesWithItems, type SeriesWithItems } from '../../data/items';
-import { deleteSeries, updateSeries } from '../../data/series';
+import { createSeries, deleteSeries, updateSeries } from '../../data/series';
+import { getSeriesDetail, type SeriesDetail } from '../../data/series-detail';
 import type { ScreenProps } from '../../routes';
 import { AppButton } from '../../ui/components/buttons';
 import { useSettings, useStore } from '../../ui/contexts';
@@ -19,13 +19,12 @@ import { useFormLifecycle } from '../../ui/forms/use-form-lifecycle';
 import { useFormatter } from '../../ui/hooks/use-formatter';
 import { useInitialRead } from '../../ui/queries';
 
-function EditSeriesForm({
-  series,
-  onDeleted,
-}: {
-  series: SeriesWithItems;
-  onDeleted(): void;
-}): ReactElement {
+interface SeriesFormProps extends Pick<ScreenProps<'EditSeries'>, 'navigation'> {
+  /** Null creates a series. */
+  series: SeriesDetail | null;
+}
+
+function SeriesForm({ series, navigation }: SeriesFormProps): ReactElement {
   const { t } = useTranslation();
   const store = useStore();
   const settings = useSettings();
@@ -33,7 +32,7 @@ function EditSeriesForm({
   const { formatTotals } = useFormatter();
   const { requestConfirmation } = useFeedback();
   const schema = z.object({
-    name: fields.seriesName,
+    name: fields.requiredName,
     defaultPrice: fields.amount,
     totalKinds: fields.totalKinds,
     coverItemId: z.string().nullable(),
@@ -41,10 +40,10 @@ function EditSeriesForm({
   const form = useForm({
     resolver: zodResolver(schema),
     defaultValues: {
-      name: series.name,
-      defaultPrice: series.defaultPrice.toString(),
-      totalKinds: series.totalKinds?.toString() ?? '',
-      coverItemId: series.coverItemId,
+      name: series?.name ?? '',
+      defaultPrice: series?.defaultPrice.toString() ?? '',
+      totalKinds: series?.totalKinds?.toString() ?? '',
+      coverItemId: series?.coverItemId ?? null,
     },
   });
   const { value: coverItemId, onChange: setCoverItemId } = useController({
@@ -54,26 +53,42 @@ function EditSeriesForm({
   const lifecycle = useFormLifecycle(form.formState.isDirty);
 
   async function saveSeries(values: z.output<typeof schema>): Promise<void> {
-    await updateSeries(store, series.id, values);
-    lifecycle.finish();
+    if (series) {
+      await updateSeries(store, series.id, values);
+      lifecycle.finish();
+    } else {
+      const { id } = await createSeries(store, values);
+      lifecycle.finish(() => navigation.replace('SeriesDetail', { seriesId: id }));
+    }
   }
 
-  async function confirmAndDelete(): Promise<void> {
+  async function confirmAndDelete({
+    id,
+    name,
+    ownedKinds,
+    pullCount,
+    spend,
+  }: SeriesDetail): Promise<void> {
     const isConfirmed = await requestConfirmation({
-      title: t('common.deleteTitle', { name: series.name }),
+      title: t('common.deleteTitle', { name }),
       message: t('series.deleteMessage', {
-        totals: formatTotals({ ...series, itemCount: series.ownedKinds }),
+        totals: formatTotals({ itemCount: ownedKinds, pullCount, spend }),
       }),
       confirmLabel: t('common.delete'),
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    await deleteSeries(store, series.id);
-    lifecycle.finish(onDeleted);
+    await deleteSeries(store, id);
+    lifecycle.finish(() => navigation.popToTop());
   }
 
   return (
-    <FormScreen title={t('series.edit')} form={form} lifecycle={lifecycle} onSubmit={saveSeries}>
+    <FormScreen
+      title={series ? t('series.edit') : t('series.create')}
+      form={form}
+      lifecycle={lifecycle}
+      onSubmit={saveSeries}
+    >
       <TextField name="name" label={t('series.name')} />
       <AmountField
         name="defaultPrice"
@@ -81,7 +96,7 @@ function EditSeriesForm({
         defaultAmount={settings.defaultPrice}
       />
       <TotalKindsField />
-      {series.items.length > 0 && (
+      {series && series.items.length > 0 && (
         <Field label={t('series.cover')} hint={t('series.coverHint')}>
           <ItemOptions
             items={series.items}
@@ -90,13 +105,15 @@ function EditSeriesForm({
           />
         </Field>
       )}
-      <AppButton
-        icon="trash-can-outline"
-        isDestructive
-        onPress={() => lifecycle.run(confirmAndDelete)}
-      >
-        {t('series.delete')}
-      </AppButton>
+      {series && (
+        <AppButton
+          icon="trash-can-outline"
+          isDestructive
+          onPress={() => lifecycle.run(() => confirmAndDelete(series))}
+        >
+          {t('series.delete')}
+        </AppButton>
+      )}
     </FormScreen>
   );
 }
@@ -105,6 +122,9 @@ export function EditSeriesScreen({
   route,
   navigation,
 }: ScreenProps<'EditSeries'>): ReactElement | null {
-  const series = useInitialRead((db) => getSeriesWithItems(db, route.params.seriesId));
-  return series ? <EditSeriesForm series={series} onDeleted={() => navigation.popToTop()} /> : null;
+  const { seriesId } = route.params;
+  const series = useInitialRead(async (db) =>
+    seriesId === null ? null : getSeriesDetail(db, seriesId),
+  );
+  return series === undefined ? null : <SeriesForm series={series} navigation={navigation} />;
 }

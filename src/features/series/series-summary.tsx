@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { type Series, updateSeries } from '../../data/series';
+import { updateSeries } from '../../data/series';
+import type { SeriesDetail } from '../../data/series-detail';
 import { isComplete } from '../../domain/completion';
 import { MAX_TOTAL_KINDS } from '../../domain/limits';
 import { CompleteBadge } from '../../ui/components/badges';
@@ -14,12 +15,13 @@ import { useStore } from '../../ui/contexts';
 import { useAction } from '../../ui/hooks/use-action';
 import { useFormatter } from '../../ui/hooks/use-formatter';
 import { layout } from '../../ui/theme';
+import { SeriesOdds } from './series-odds';
 
-export function SeriesSummary({ series }: { series: Series }): ReactElement {
+export function SeriesSummary({ series }: { series: SeriesDetail }): ReactElement {
   const { t } = useTranslation();
   const store = useStore();
   const action = useAction();
-  const { formatTotals } = useFormatter();
+  const { formatMoney, formatTotals } = useFormatter();
   const { ownedKinds, totalKinds } = series;
   const raiseTotal = (): Promise<void> =>
     updateSeries(store, series.id, { ...series, totalKinds: ownedKinds });
@@ -33,7 +35,15 @@ export function SeriesSummary({ series }: { series: Series }): ReactElement {
         {isComplete(series) && <CompleteBadge />}
       </View>
       <CompletionBar counts={series} />
-      <Caption>{formatTotals(series)}</Caption>
+      <Caption>
+        {t('series.spendSummary', {
+          totals: formatTotals(series),
+          duplicateSpend: formatMoney(series.duplicateSpend),
+        })}
+      </Caption>
+      {totalKinds !== null && ownedKinds < totalKinds && (
+        <SeriesOdds totalKinds={totalKinds} ownedKinds={ownedKinds} price={series.defaultPrice} />
+      )}
       {totalKinds !== null && ownedKinds > totalKinds && (
         <>
           <Text variant="bodyMedium">{t('series.tooManyKinds', { ownedKinds, totalKinds })}</Text>

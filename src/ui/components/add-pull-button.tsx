@@ -3,7 +3,9 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { FAB, Modal, Portal } from 'react-native-paper';
-import type { SourcePhoto } from '../../services';
+import { deleteSourceFiles } from '../../data/staging';
+import { MAX_PHOTOS_PER_PICK } from '../../domain/limits';
+import { useServices, useStore } from '../contexts';
 import { useFeedback } from '../feedback/feedback-provider';
 import { useAction } from '../hooks/use-action';
 import { usePhotoSources } from '../hooks/use-photo-sources';
@@ -15,18 +17,40 @@ export function AddPullButton({ seriesName }: { seriesName?: string }): ReactEle
   const { colors } = useAppTheme();
   const navigation = useNavigation();
   const action = useAction();
-  const { dismissNotice } = useFeedback();
+  const store = useStore();
+  const { photoLibrary, cutout } = useServices();
+  const { showNotice, dismissNotice } = useFeedback();
   const { takePhoto, pickPhoto } = usePhotoSources();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
 
-  function openRecord(photo: SourcePhoto | null): void {
-    if (photo) navigation.navigate('Record', { photo, seriesName });
+  async function openCamera(): Promise<void> {
+    const photo = await takePhoto();
+    if (photo) navigation.navigate('Record', { photos: [photo], seriesName });
+  }
+
+  async function openPhotos(): Promise<void> {
+    const photos = await photoLibrary.pickPhotos(MAX_PHOTOS_PER_PICK);
+    const omitted = photos.splice(MAX_PHOTOS_PER_PICK);
+    if (photos.length > 0) navigation.navigate('Record', { photos, seriesName });
+    if (omitted.length > 0) {
+      showNotice(
+        t('record.photosOmitted', { maxCount: MAX_PHOTOS_PER_PICK, count: omitted.length }),
+      );
+      await deleteSourceFiles(store, omitted);
+    }
+  }
+
+  async function openCutout(): Promise<void> {
+    const photo = await pickPhoto();
+    if (photo) navigation.navigate('CutoutReview', { photos: [photo], seriesName });
   }
 
   const menuItems = [
-    { icon: 'camera', label: t('common.camera'), task: () => takePhoto().then(openRecord) },
-    { icon: 'image-multiple', label: t('common.photos'), task: () => pickPhoto().then(openRecord) },
+    { icon: 'camera', label: t('common.camera'), task: openCamera },
+    { icon: 'image-multiple', label: t('common.photos'), task: openPhotos },
   ];
+  if (cutout.isSupported())
+    menuItems.push({ icon: 'content-cut', label: t('common.cutOut'), task: openCutout });
 
   return (
     <>

@@ -52,17 +52,21 @@ export function CompleteBadge(): ReactElement {
   );
 }
 
-/** Marks an item's earliest pull. */
-export function NewPullBadge(): ReactElement {
-  const { t } = useTranslation();
+export function AccentBadge({ label }: { label: string }): ReactElement {
   const { colors } = useAppTheme();
   return (
     <Badge
-      label={t('common.newPull')}
+      label={label}
       backgroundColor={colors.primaryContainer}
       color={colors.onPrimaryContainer}
     />
   );
+}
+
+/** Marks an item's earliest pull. */
+export function NewPullBadge(): ReactElement {
+  const { t } = useTranslation();
+  return <AccentBadge label={t('common.newPull')} />;
 }
 
 /** Positions a badge over the top right corner of the parent's image. */

@@ -1,5 +1,11 @@
-import { FlashList } from '@shopify/flash-list';
-import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import {
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+  useEffect,
+  useRef,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import { FLOATING_BUTTON_CLEARANCE, layout, radius, spacing, useAppTheme } from '../theme';
@@ -9,6 +15,8 @@ interface GridProps<Row> {
   renderCell(row: Row): ReactElement;
   columnCount?: number;
   header?: ReactElement;
+  /** The grid scrolls to its top whenever this value changes. */
+  scrollResetKey?: unknown;
   onEndReached?(): void;
 }
 
@@ -21,10 +29,14 @@ export function Grid<Row extends { id: string }>({
   renderCell,
   columnCount = 2,
   header,
+  scrollResetKey,
   onEndReached,
 }: GridProps<Row>): ReactElement {
+  const list = useRef<FlashListRef<Row>>(null);
+  useEffect(() => list.current?.scrollToTop({ animated: false }), [scrollResetKey]);
   return (
     <FlashList
+      ref={list}
       testID="grid"
       data={rows}
       numColumns={columnCount}

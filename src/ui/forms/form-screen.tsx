@@ -12,6 +12,8 @@ interface FormScreenProps<Input extends FieldValues, Output> extends PropsWithCh
   form: UseFormReturn<Input, unknown, Output>;
   lifecycle: FormLifecycle;
   submitLabel?: string;
+  /** Shown above the submit button. */
+  status?: ReactElement;
   /** Receives validated values. It must call `lifecycle.finish` to close the screen. */
   onSubmit(values: Output): Promise<void>;
 }
@@ -21,6 +23,7 @@ export function FormScreen<Input extends FieldValues, Output>({
   form,
   lifecycle,
   submitLabel,
+  status,
   onSubmit,
   children,
 }: FormScreenProps<Input, Output>): ReactElement {
@@ -32,13 +35,16 @@ export function FormScreen<Input extends FieldValues, Output>({
         leading="close"
         avoidsKeyboard
         footer={
-          <AppButton
-            mode="contained"
-            loading={form.formState.isSubmitting}
-            onPress={() => lifecycle.run(form.handleSubmit(onSubmit))}
-          >
-            {submitLabel ?? t('common.save')}
-          </AppButton>
+          <>
+            {status}
+            <AppButton
+              mode="contained"
+              loading={form.formState.isSubmitting}
+              onPress={() => lifecycle.run(form.handleSubmit(onSubmit))}
+            >
+              {submitLabel ?? t('common.save')}
+            </AppButton>
+          </>
         }
       >
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={layout.content}>

@@ -1,36 +1,39 @@
 import type { ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type { ItemSummary, ItemTarget } from '../../data/items';
-import { toNameKey } from '../../domain/names';
+import type { ItemTarget } from '../../data/items';
+import { findOwnedItem } from '../../domain/pull-form';
 import { Field } from './field';
 import { ItemOptions } from './photo-options';
 import { useSelectedSeries } from './series-field';
 import { TextField } from './text-field';
 
-/** Returns the existing item that the form's `seriesName`, `itemId` and `name` identify, or null. */
-export function useSelectedItem(): ItemSummary | null {
-  const items = useSelectedSeries()?.items ?? [];
-  const [itemId, name] = useWatch<ItemTarget, ['itemId', 'name']>({ name: ['itemId', 'name'] });
-  const nameKey = toNameKey(name);
-  return (
-    items.find((item) => item.id === itemId) ??
-    items.find((item) => item.nameKey === nameKey) ??
-    null
-  );
+interface ItemTargetFieldProps {
+  optionsLabel: string;
+  /** The path of the object that holds `itemId` and `name`, such as 'rows.0.'. */
+  namePrefix?: string;
 }
 
 /** Edits the form's `itemId` and `name`: an existing item by its photo, or any item by its name. */
-export function ItemTargetField({ optionsLabel }: { optionsLabel: string }): ReactElement {
+export function ItemTargetField({
+  optionsLabel,
+  namePrefix = '',
+}: ItemTargetFieldProps): ReactElement {
   const { t } = useTranslation();
-  const { setValue } = useFormContext<ItemTarget>();
+  const { setValue } = useFormContext();
+  const itemIdField = `${namePrefix}itemId`;
+  const nameField = `${namePrefix}name`;
+  const target: ItemTarget = {
+    itemId: useWatch({ name: itemIdField }),
+    name: useWatch({ name: nameField }),
+  };
   const items = useSelectedSeries()?.items ?? [];
-  const selectedId = useSelectedItem()?.id ?? null;
+  const selectedId = findOwnedItem(items, target)?.id ?? null;
 
   function toggleItem(itemId: string): void {
     const item = itemId === selectedId ? undefined : items.find(({ id }) => id === itemId);
-    setValue('itemId', item?.id ?? null, { shouldDirty: true });
-    setValue('name', item?.name ?? '', { shouldDirty: true, shouldValidate: true });
+    setValue(itemIdField, item?.id ?? null, { shouldDirty: true });
+    setValue(nameField, item?.name ?? '', { shouldDirty: true, shouldValidate: true });
   }
 
   return (
@@ -41,10 +44,10 @@ export function ItemTargetField({ optionsLabel }: { optionsLabel: string }): Rea
         </Field>
       )}
       <TextField
-        name="name"
+        name={nameField}
         label={t('forms.itemName')}
         placeholder={t('forms.optional')}
-        onChangeText={() => setValue('itemId', null)}
+        onChangeText={() => setValue(itemIdField, null)}
       />
     </>
   );

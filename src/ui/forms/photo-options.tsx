@@ -7,10 +7,11 @@ import { Photo } from '../components/photo';
 import { useFormatter } from '../hooks/use-formatter';
 import { layout, radius, spacing, useAppTheme } from '../theme';
 
-export interface PhotoOption {
+interface PhotoOption {
   id: string;
   label: string;
-  photoPath: string;
+  /** Must fill its parent. */
+  image: ReactElement;
 }
 
 interface SelectionProps {
@@ -36,7 +37,7 @@ function OptionTile({
     >
       <View>
         <View style={[styles.ring, { borderColor: isSelected ? colors.primary : 'transparent' }]}>
-          <Photo photoPath={option.photoPath} style={styles.photo} />
+          <View style={styles.photo}>{option.image}</View>
         </View>
         {isSelected && (
           <View style={[styles.checkMark, { backgroundColor: colors.primary }]}>
@@ -76,7 +77,7 @@ export function ItemOptions({
   const options = items.map((item) => ({
     id: item.id,
     label: formatItemName(item),
-    photoPath: item.photoPath,
+    image: <Photo photoPath={item.photoPath} style={layout.fill} />,
   }));
   return <PhotoOptions options={options} {...selection} />;
 }
@@ -84,6 +85,6 @@ export function ItemOptions({
 const styles = StyleSheet.create({
   tile: { width: 84, paddingBottom: spacing.xs, borderRadius: radius.md },
   ring: { padding: 2, borderWidth: 3, borderRadius: radius.md + 5 },
-  photo: { height: 74, borderRadius: radius.md },
+  photo: { height: 74, borderRadius: radius.md, overflow: 'hidden' },
   checkMark: { position: 'absolute', top: 0, right: 0, padding: 3, borderRadius: radius.full },
 });

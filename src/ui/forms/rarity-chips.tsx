@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { listRarities } from '../../data/rarities';
 import { useFormatter } from '../hooks/use-formatter';
@@ -12,23 +12,29 @@ interface RarityChipsProps {
   onChange(rarityId: string | null): void;
 }
 
-export function RarityChips({ rarityId, onChange }: RarityChipsProps): ReactElement | null {
-  const { t } = useTranslation();
+export function RarityChips({ rarityId, onChange }: RarityChipsProps): ReactElement {
   const { formatRarity } = useFormatter();
-  const rarities = useRead(['rarities'], listRarities);
-  if (!rarities?.length) return null;
+  const rarities = useRead(['rarities'], listRarities) ?? [];
+  return (
+    <>
+      {rarities.map((rarity) => (
+        <ChoiceChip
+          key={rarity.id}
+          label={formatRarity(rarity)}
+          isSelected={rarity.id === rarityId}
+          onPress={() => onChange(rarity.id === rarityId ? null : rarity.id)}
+        />
+      ))}
+    </>
+  );
+}
+
+/** The labelled row around `RarityChips`. */
+export function RarityField({ children }: PropsWithChildren): ReactElement {
+  const { t } = useTranslation();
   return (
     <Field label={t('forms.rarity')}>
-      <ChipRow>
-        {rarities.map((rarity) => (
-          <ChoiceChip
-            key={rarity.id}
-            label={formatRarity(rarity)}
-            isSelected={rarity.id === rarityId}
-            onPress={() => onChange(rarity.id === rarityId ? null : rarity.id)}
-          />
-        ))}
-      </ChipRow>
+      <ChipRow>{children}</ChipRow>
     </Field>
   );
 }

@@ -13,8 +13,8 @@ type FieldSchema<Value> = z.ZodType<Value, string>;
 /** Schemas that turn typed text into values through the domain parsers, with translated errors. */
 export interface FieldSchemas {
   createSchema<Value>(parse: (input: string) => Value): FieldSchema<Value>;
-  seriesName: FieldSchema<string>;
-  itemName: FieldSchema<string>;
+  requiredName: FieldSchema<string>;
+  optionalName: FieldSchema<string>;
   note: FieldSchema<string>;
   amount: FieldSchema<number | null>;
   totalKinds: FieldSchema<number | null>;
@@ -37,8 +37,8 @@ export function useFieldSchemas(): FieldSchemas {
     }
     return {
       createSchema,
-      seriesName: createSchema((input) => parseRequiredText(input, MAX_NAME_LENGTH)),
-      itemName: createSchema((input) => parseOptionalText(input, MAX_NAME_LENGTH)),
+      requiredName: createSchema((input) => parseRequiredText(input, MAX_NAME_LENGTH)),
+      optionalName: createSchema((input) => parseOptionalText(input, MAX_NAME_LENGTH)),
       note: createSchema((input) => parseOptionalText(input, MAX_NOTE_LENGTH)),
       amount: createSchema((input) => parseAmount(input, currencySymbol)),
       totalKinds: createSchema(parseTotalKinds),

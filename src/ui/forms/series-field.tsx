@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { findSeriesWithItems, type SeriesWithItems } from '../../data/items';
+import { findSeriesDetailByName, type SeriesDetail } from '../../data/series-detail';
 import { listRecentSeries } from '../../data/series';
 import { toNameKey } from '../../domain/names';
 import { useRead } from '../queries';
@@ -20,9 +20,9 @@ function useSeriesNameKey(): string {
 }
 
 /** Returns the existing series that the form's `seriesName` identifies, or null. */
-export function useSelectedSeries(): SeriesWithItems | null {
+export function useSelectedSeries(): SeriesDetail | null {
   const nameKey = useSeriesNameKey();
-  const series = useRead(['seriesByName', nameKey], (db) => findSeriesWithItems(db, nameKey));
+  const series = useRead(['seriesByName', nameKey], (db) => findSeriesDetailByName(db, nameKey));
   return series?.nameKey === nameKey ? series : null;
 }
 

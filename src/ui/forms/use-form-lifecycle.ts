@@ -9,25 +9,35 @@ export interface FormLifecycle extends Action {
   finish(navigate?: () => void): void;
 }
 
-/** Guards a modal form against a double save and against closing with unsaved input. */
-export function useFormLifecycle(hasUnsavedInput: boolean): FormLifecycle {
+export function useDiscardConfirmation(): () => Promise<boolean> {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { requestConfirmation } = useFeedback();
-  const action = useAction();
-  const isFinished = useRef(false);
-
-  async function confirmLeaving(): Promise<boolean> {
-    if (isFinished.current) return true;
-    // Leaving would release the photos that a running save is about to commit.
-    if (action.isRunning) return false;
-    return requestConfirmation({
+  return () =>
+    requestConfirmation({
       title: t('forms.discardTitle'),
       message: t('forms.discardMessage'),
       confirmLabel: t('forms.discard'),
       cancelLabel: t('forms.keepEditing'),
       isDestructive: true,
     });
+}
+
+/** Guards a modal form against a double save and against closing with unsaved input. */
+export function useFormLifecycle(
+  hasUnsavedInput: boolean,
+  onDiscard?: () => Promise<void>,
+): FormLifecycle {
+  const navigation = useNavigation();
+  const confirmDiscard = useDiscardConfirmation();
+  const action = useAction();
+  const isFinished = useRef(false);
+
+  async function confirmLeaving(): Promise<boolean> {
+    if (isFinished.current) return true;
+    // Leaving would release the photos that a running save is about to commit.
+    if (action.isRunning || !(await confirmDiscard())) return false;
+    await onDiscard?.();
+    return true;
   }
 
   usePreventRemove(hasUnsavedInput || action.isRunning, async ({ data }) => {

@@ -7,11 +7,13 @@ export const en: Record<ErrorCode | 'unexpected', string> = {
     'To photograph a pull, allow the camera in Settings. You can still add pulls from Photos.',
   cameraUnavailable: 'This device has no camera available. You can add pulls from Photos.',
   cutoutFailed: "Couldn't cut out this photo. Try again, or trace the toys instead.",
-  databaseDamaged: "Your collection's database can't be read. It has been left untouched.",
+  databaseDamaged:
+    "Your collection's database is damaged. It and your photos have been left untouched. Don't uninstall the app: your phone's own backup may restore it.",
   databaseInUse: 'Your collection is open in another tab. Close that tab, then reload this one.',
   databaseNewer:
     'Your collection was saved by a newer version of this app. It has been left untouched. Update the app to open it.',
   itemNameTaken: 'This series already has an item named “{{name}}”.',
+  nothingToSave: 'Include at least one toy to save.',
   photoTooLarge: 'This photo is too large. The limit is 100 MB and 65 megapixels.',
   photoUnreadable: "This photo can't be read. Choose another one.",
   photoWriteFailed: "Couldn't save the photo. Free some space and try again.",
@@ -34,12 +36,14 @@ export const ja: typeof en = {
     '撮影するには、設定でカメラへのアクセスを許可してください。「写真」からの登録はそのまま使えます。',
   cameraUnavailable: 'この端末ではカメラを使えません。「写真」から登録できます。',
   cutoutFailed: '切り抜きできませんでした。もう一度試すか、なぞって切り抜いてください。',
-  databaseDamaged: 'コレクションのデータを読み込めません。データには手を加えていません。',
+  databaseDamaged:
+    'コレクションのデータが破損しています。データと写真には手を加えていません。端末のバックアップから復元できる場合があるので、アプリは削除しないでください。',
   databaseInUse:
     'コレクションが別のタブで開かれています。そのタブを閉じてから再読み込みしてください。',
   databaseNewer:
     '新しいバージョンのアプリで保存されたデータです。データには手を加えていません。アプリを更新してください。',
   itemNameTaken: 'このシリーズにはすでに「{{name}}」があります。',
+  nothingToSave: '登録するものを1つ以上選んでください。',
   photoTooLarge: '写真が大きすぎます。100MB・6500万画素までです。',
   photoUnreadable: 'この写真は読み込めません。別の写真を選んでください。',
   photoWriteFailed: '写真を保存できませんでした。空き容量を増やして、もう一度お試しください。',

@@ -1,6 +1,16 @@
 export const en = {
   title: 'Series',
   edit: 'Edit series',
+  create: 'New series',
+  spendSummary: '{{totals}} ({{duplicateSpend}} on duplicates)',
+  chanceNextIsNew: '{{percent}}% chance that the next pull is new',
+  oddsDetail:
+    'Expect {{expectedPulls, number}} more pulls ({{cost}}) to finish, or {{pullsFor90Percent}} for a 90% chance. This assumes equal odds for every kind.',
+  missing: 'Missing',
+  nameMissingHint: 'Tap to name it',
+  missingKindTitle: 'Missing kind',
+  wishlist: 'Wanted',
+  removeName: 'Remove name',
   name: 'Series name',
   price: 'Price',
   cover: 'Cover',
@@ -16,6 +26,16 @@ export const en = {
 export const ja: typeof en = {
   title: 'シリーズ',
   edit: 'シリーズを編集',
+  create: 'シリーズを追加',
+  spendSummary: '{{totals}}（うちダブり{{duplicateSpend}}）',
+  chanceNextIsNew: '次の1回で未所持が出る確率 {{percent}}%',
+  oddsDetail:
+    'コンプまで平均あと{{expectedPulls, number}}回（{{cost}}）。{{pullsFor90Percent}}で90%の確率でそろいます。全種が同じ確率で出る場合の目安です。',
+  missing: '未所持',
+  nameMissingHint: 'タップで名前を登録',
+  missingKindTitle: '未所持のアイテム',
+  wishlist: '求めてます',
+  removeName: '名前を消す',
   name: 'シリーズ名',
   price: '1回の価格',
   cover: 'カバー',

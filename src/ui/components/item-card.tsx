@@ -3,13 +3,19 @@ import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Text } from 'react-native-paper';
 import type { ItemSummary } from '../../data/items';
-import { BadgeCorner, PullCountBadge, RarityBadge } from '../../ui/components/badges';
-import { GridCard } from '../../ui/components/grid';
-import { Photo } from '../../ui/components/photo';
-import { useFormatter } from '../../ui/hooks/use-formatter';
-import { layout } from '../../ui/theme';
+import { useFormatter } from '../hooks/use-formatter';
+import { layout } from '../theme';
+import { BadgeCorner, PullCountBadge, RarityBadge } from './badges';
+import { Caption } from './caption';
+import { GridCard } from './grid';
+import { Photo } from './photo';
 
-export const ItemCard = memo(function ItemCard({ item }: { item: ItemSummary }): ReactElement {
+interface ItemCardProps {
+  item: ItemSummary;
+  caption?: string;
+}
+
+export const ItemCard = memo(function ItemCard({ item, caption }: ItemCardProps): ReactElement {
   const navigation = useNavigation();
   const { formatItemName } = useFormatter();
   return (
@@ -27,6 +33,11 @@ export const ItemCard = memo(function ItemCard({ item }: { item: ItemSummary }):
       <Text variant="titleSmall" numberOfLines={2}>
         {formatItemName(item)}
       </Text>
+      {caption !== undefined && (
+        <Caption variant="bodySmall" numberOfLines={2}>
+          {caption}
+        </Caption>
+      )}
       {item.rarity && (
         <View style={layout.row}>
           <RarityBadge rarity={item.rarity} />
