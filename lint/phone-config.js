@@ -31,6 +31,12 @@ module.exports = {
     'no-restricted-imports': [
       'error',
       ...['expo/fetch', 'expo-file-system/legacy'].map((name) => ({ name, message })),
+      {
+        name: 'react-native',
+        importNames: ['Vibration'],
+        message:
+          'Vibration crashes on Android, because app.config.ts blocks the VIBRATE permission.',
+      },
     ],
     'no-restricted-syntax': [
       'error',

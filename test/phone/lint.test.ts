@@ -38,6 +38,7 @@ describe('built-ins', () => {
   test.each([
     ["new Intl.NumberFormat('en', { notation: 'compact' })", 'no-restricted-syntax'],
     ["Buffer.from('a')", 'no-restricted-globals'],
+    ["import { Vibration } from 'react-native'", 'no-restricted-imports'],
     ["import 'node:fs'", 'import/no-nodejs-modules'],
   ])('rejects %s', async (code, expectedRule) => {
     expect(await listViolatedRules(code)).toEqual([expectedRule]);

@@ -1,0 +1,6 @@
+<?xml version="1.0" encoding="utf-8"?>
+<!-- Android 9 to 11: the same policy as data_extraction_rules.xml. -->
+<full-backup-content>
+  <include domain="file" path="SQLite/" />
+  <include domain="file" path="collection/" requireFlags="deviceToDeviceTransfer" />
+</full-backup-content>
