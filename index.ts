@@ -11,6 +11,7 @@ import { files } from './src/device/files';
 import { createImageService } from './src/device/images';
 import { photoLibrary } from './src/device/picker';
 import { sharing } from './src/device/sharing';
+import { deleteExpiredTemporaryFiles } from './src/device/temporary-files';
 import type { Services } from './src/services';
 
 // Skia is linked into the native binary.
@@ -28,4 +29,8 @@ const services: Services = {
   loadSkia,
 };
 
-registerRootComponent(() => createElement(App, { services }));
+function scheduleCleanup(): void {
+  requestIdleCallback(() => deleteExpiredTemporaryFiles(clock.getCurrentTime()));
+}
+
+registerRootComponent(() => createElement(App, { services, onReady: scheduleCleanup }));

@@ -13,7 +13,8 @@ export const camera: CameraService = {
       if (status === RESULTS.UNAVAILABLE) throw new AppError('cameraUnavailable');
       if (status !== RESULTS.GRANTED) throw new AppError('cameraDenied');
     }
-    const [photo] = toSourcePhotos(await launchCamera(PICKER_OPTIONS));
+    const response = await launchCamera({ ...PICKER_OPTIONS, presentationStyle: 'fullScreen' });
+    const [photo] = toSourcePhotos(response);
     return photo ?? null;
   },
   openSystemSettings: () => Linking.openSettings(),

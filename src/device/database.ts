@@ -1,8 +1,13 @@
 import { openDatabaseAsync } from 'expo-sqlite';
+import { Platform } from 'react-native';
 import type { SqlConnection, SqlValue } from '../services';
 
 export async function openSqliteConnection(databaseName: string): Promise<SqlConnection> {
-  const database = await openDatabaseAsync(databaseName);
+  // A recreated Android activity opens the database again in the same process. A shared native
+  // connection would be destroyed when the first JavaScript handle is garbage-collected.
+  const database = await openDatabaseAsync(databaseName, {
+    useNewConnection: Platform.OS === 'android',
+  });
   return {
     execute: (sql) => database.execAsync(sql),
     async query(sql, parameters) {

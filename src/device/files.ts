@@ -1,9 +1,10 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { nanoid } from 'nanoid';
 import type { FileService } from '../services';
+import { isTemporaryUri, listTemporaryEntries, temporaryDirectory } from './temporary-files';
 
+// The Android backup rules in plugins/android name this directory.
 const storageDirectory = new Directory(Paths.document, 'collection');
-const temporaryDirectory = new Directory(Paths.cache, 'temporary');
 
 function deleteIfPresent(entry: File | Directory): void {
   if (entry.exists) entry.delete();
@@ -40,10 +41,10 @@ export const files: FileService = {
 
   async deleteAllFiles() {
     deleteIfPresent(storageDirectory);
-    deleteIfPresent(temporaryDirectory);
+    listTemporaryEntries().forEach(deleteIfPresent);
   },
 
-  readBytes: (uri) => new File(uri).bytes(),
+  readBytes: async (uri) => new File(uri).bytes(),
 
   async inspectFile(uri, headerLength) {
     const file = new File(uri);
@@ -61,5 +62,8 @@ export const files: FileService = {
     return file.uri;
   },
 
-  deleteTemporaryFile: async (uri) => deleteIfPresent(new File(uri)),
+  async deleteTemporaryFile(uri) {
+    // expo-file-system would also delete a stored photo, or an original behind a content:// URI.
+    if (isTemporaryUri(uri)) deleteIfPresent(new File(uri));
+  },
 };

@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import {
   type ImagePickerResponse,
   launchImageLibrary,
@@ -6,10 +7,13 @@ import {
 import { AppError } from '../domain/errors';
 import type { PhotoLibraryService, SourcePhoto } from '../services';
 
-// `maxWidth` stays unset: the picker decodes at full size to resize, which the pixel limit prevents.
+// `maxWidth` and `quality` stay unset: with either, the picker decodes at full size before the
+// pixel limit is checked.
 export const PICKER_OPTIONS: OptionsCommon = {
   mediaType: 'photo',
-  assetRepresentationMode: 'compatible',
+  // On iOS the system converts HEIC. On Android the picker would convert it at full size, and
+  // never resolve after an OutOfMemoryError, so the manipulator decodes it instead.
+  assetRepresentationMode: Platform.OS === 'android' ? 'current' : 'compatible',
 };
 
 /** The picker resolves on failure too, with `errorCode` set. */
