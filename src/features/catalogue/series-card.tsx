@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Text } from 'react-native-paper';
-import type { CatalogueEntry } from '../../data/catalogue';
+import type { SeriesEntry } from '../../data/catalogue';
 import { isComplete } from '../../domain/completion';
 import { BadgeCorner, CompleteBadge } from '../../ui/components/badges';
 import { Capsule } from '../../ui/components/capsule';
@@ -11,7 +11,7 @@ import { GridCard } from '../../ui/components/grid';
 import { Photo } from '../../ui/components/photo';
 import { layout, useAppTheme } from '../../ui/theme';
 
-function Cover({ series }: { series: CatalogueEntry }): ReactElement {
+function Cover({ series }: { series: SeriesEntry }): ReactElement {
   const { colors } = useAppTheme();
   if (series.coverPhotoPath === null) {
     return (
@@ -35,7 +35,7 @@ function Cover({ series }: { series: CatalogueEntry }): ReactElement {
 export const SeriesCard = memo(function SeriesCard({
   series,
 }: {
-  series: CatalogueEntry;
+  series: SeriesEntry;
 }): ReactElement {
   const navigation = useNavigation();
   return (
