@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { MAX_CURRENCY_SYMBOL_LENGTH } from '../../domain/limits';
+import { MAX_CURRENCY_SYMBOL_LENGTH, MAX_MONTHLY_BUDGET } from '../../domain/limits';
+import { parseAmount } from '../../domain/money';
 import { parseRequiredText } from '../../domain/names';
 import { Panel } from '../../ui/components/panel';
 import { useSettings } from '../../ui/contexts';
@@ -13,11 +14,14 @@ import { SettingRow } from './setting-row';
 
 export function MoneyPanel(): ReactElement {
   const { t } = useTranslation();
-  const { currencySymbol, defaultPrice } = useSettings();
+  const { currencySymbol, defaultPrice, monthlyBudget } = useSettings();
   const { formatMoney } = useFormatter();
   const fields = useFieldSchemas();
   const symbolSchema = fields.createSchema((input) =>
     parseRequiredText(input, MAX_CURRENCY_SYMBOL_LENGTH),
+  );
+  const budgetSchema = fields.createSchema((input) =>
+    parseAmount(input, currencySymbol, MAX_MONTHLY_BUDGET),
   );
 
   return (
@@ -49,6 +53,19 @@ export function MoneyPanel(): ReactElement {
           label={t('settings.defaultPrice')}
           hint={t('settings.defaultPriceHint')}
           defaultAmount={defaultPrice}
+        />
+      </SettingRow>
+      <SettingRow
+        label={t('budget.title')}
+        displayValue={monthlyBudget === null ? t('budget.none') : formatMoney(monthlyBudget)}
+        schema={z.object({ monthlyBudget: budgetSchema })}
+        defaultValues={{ monthlyBudget: monthlyBudget?.toString() ?? '' }}
+      >
+        <AmountField
+          autoFocus
+          name="monthlyBudget"
+          label={t('budget.title')}
+          hint={t('budget.hint')}
         />
       </SettingRow>
     </Panel>

@@ -1,12 +1,15 @@
+import { useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import type { StatsBucket } from '../../data/stats';
 import { createLazySkiaComponent } from '../../drawing/lazy-skia-component';
+import { AppButton } from '../../ui/components/buttons';
 import { Caption } from '../../ui/components/caption';
 import { Panel } from '../../ui/components/panel';
 import { useFormatter } from '../../ui/hooks/use-formatter';
+import { layout, MIN_TOUCH_TARGET } from '../../ui/theme';
 import type { BarValues } from './bar-chart';
 
 const BarChart = createLazySkiaComponent(async () => (await import('./bar-chart')).BarChart);
@@ -30,6 +33,7 @@ export function ChartPanel({
   children,
 }: ChartPanelProps): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { formatPeriod } = useFormatter();
   const selectedIndex = buckets.findIndex((bucket) => bucket.period.key === selectedKey);
   const selectedBucket = buckets[selectedIndex];
@@ -49,11 +53,23 @@ export function ChartPanel({
 
   return (
     <Panel title={title}>
-      {selectedBucket ? (
-        <Text variant="titleSmall">{describeBucket(selectedBucket)}</Text>
-      ) : (
-        <Caption>{t('stats.chartHint')}</Caption>
-      )}
+      <View style={[layout.row, styles.selection]}>
+        {selectedBucket ? (
+          <>
+            <Text variant="titleSmall" style={layout.fill}>
+              {describeBucket(selectedBucket)}
+            </Text>
+            <AppButton
+              compact
+              onPress={() => navigation.navigate('Journal', { period: selectedBucket.period })}
+            >
+              {t('stats.seePulls')}
+            </AppButton>
+          </>
+        ) : (
+          <Caption style={layout.fill}>{t('stats.chartHint')}</Caption>
+        )}
+      </View>
       <View
         accessible
         role="img"
@@ -72,4 +88,8 @@ export function ChartPanel({
   );
 }
 
-const styles = StyleSheet.create({ chart: { height: 176 } });
+const styles = StyleSheet.create({
+  // As tall as the button, so that the chart does not move when a bar is selected.
+  selection: { minHeight: MIN_TOUCH_TARGET },
+  chart: { height: 176 },
+});

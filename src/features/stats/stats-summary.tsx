@@ -1,9 +1,11 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Divider, Text } from 'react-native-paper';
-import type { Totals } from '../../data/stats';
+import type { Stats } from '../../data/stats';
 import { formatInteger } from '../../domain/money';
+import { AppButton } from '../../ui/components/buttons';
 import { Caption } from '../../ui/components/caption';
 import { Panel } from '../../ui/components/panel';
 import { useFormatter } from '../../ui/hooks/use-formatter';
@@ -28,27 +30,37 @@ function Figure({
   );
 }
 
-export function StatsSummary({ totals }: { totals: Totals }): ReactElement {
+export function StatsSummary({ stats }: { stats: Stats }): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { formatMoney } = useFormatter();
   return (
     <Panel>
       <View accessible>
         <Caption>{t('stats.spend')}</Caption>
         <Text testID="stats-spend" variant="headlineLarge" maxFontSizeMultiplier={1.2}>
-          {formatMoney(totals.spend)}
+          {formatMoney(stats.spend)}
         </Text>
       </View>
       <Divider />
       <View style={layout.wrappingRow}>
-        <Figure testID="stats-pulls" label={t('stats.pulls')} value={totals.pullCount} />
-        <Figure testID="stats-new" label={t('stats.newItems')} value={totals.newCount} />
+        <Figure testID="stats-pulls" label={t('stats.pulls')} value={stats.pullCount} />
+        <Figure testID="stats-new" label={t('stats.newItems')} value={stats.newCount} />
         <Figure
           testID="stats-duplicates"
           label={t('stats.duplicates')}
-          value={totals.duplicateCount}
+          value={stats.duplicateCount}
         />
       </View>
+      {stats.pullCount > 0 && (
+        <AppButton
+          mode="contained-tonal"
+          icon="notebook-outline"
+          onPress={() => navigation.navigate('Journal', { period: stats.period })}
+        >
+          {t('journal.title')}
+        </AppButton>
+      )}
     </Panel>
   );
 }

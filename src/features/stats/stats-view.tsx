@@ -7,6 +7,7 @@ import { EmptyState } from '../../ui/components/empty-state';
 import { useToday } from '../../ui/hooks/use-today';
 import { useRead } from '../../ui/queries';
 import { layout } from '../../ui/theme';
+import { BudgetPanel } from './budget-panel';
 import { type PeriodSelection, PeriodSelector } from './period-selector';
 import { StatsCharts } from './stats-charts';
 import { StatsSummary } from './stats-summary';
@@ -21,7 +22,8 @@ export function StatsView(): ReactElement {
   return (
     <ScrollView contentContainerStyle={layout.content}>
       <PeriodSelector selection={selection} onChange={setSelection} />
-      {stats && <StatsSummary totals={stats} />}
+      {stats && <StatsSummary stats={stats} />}
+      {stats?.period.unit === 'month' && <BudgetPanel monthSpend={stats.spend} />}
       {stats?.pullCount === 0 && <EmptyState message={t('stats.empty')} />}
       {stats && stats.pullCount > 0 && (
         <>

@@ -1,0 +1,53 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import type { JournalEntry } from '../../data/journal';
+import { NewPullBadge } from '../../ui/components/badges';
+import { Caption } from '../../ui/components/caption';
+import { ListRow } from '../../ui/components/list-row';
+import { Photo } from '../../ui/components/photo';
+import { useFormatter } from '../../ui/hooks/use-formatter';
+import { layout, radius, spacing, useAppTheme } from '../../ui/theme';
+
+export const JournalRow = memo(function JournalRow({
+  entry,
+}: {
+  entry: JournalEntry;
+}): ReactElement {
+  const navigation = useNavigation();
+  const { colors } = useAppTheme();
+  const { formatItemName, formatMoney } = useFormatter();
+  return (
+    <ListRow onPress={() => navigation.navigate('ItemDetail', { itemId: entry.itemId })}>
+      <View style={[layout.fill, layout.stack]}>
+        <View style={layout.row}>
+          <Photo photoPath={entry.photoPath} style={styles.photo} />
+          <View style={layout.fill}>
+            <Text variant="titleSmall" numberOfLines={2}>
+              {formatItemName(entry.item)}
+            </Text>
+            <Caption variant="bodySmall" numberOfLines={1}>
+              {entry.seriesName}
+            </Caption>
+          </View>
+          <View style={styles.amount}>
+            <Text variant="titleSmall">{formatMoney(entry.amount)}</Text>
+            {entry.isNew && <NewPullBadge />}
+          </View>
+        </View>
+        {entry.note !== '' && (
+          <View style={[styles.note, { backgroundColor: colors.background }]}>
+            <Caption>{entry.note}</Caption>
+          </View>
+        )}
+      </View>
+    </ListRow>
+  );
+});
+
+const styles = StyleSheet.create({
+  photo: { width: 64, height: 64, marginRight: spacing.xs, borderRadius: radius.md },
+  amount: { alignItems: 'flex-end', gap: spacing.xs },
+  note: { padding: spacing.sm, borderRadius: radius.md },
+});
