@@ -36,13 +36,13 @@ export const PRESET_BOARDS: Record<PresetKey, Board[]> = {
   ],
   pastel: [
     { left: 0.21, right: 0.79, y: 0.41, clearance: 0.24 },
-    { left: 0.14, right: 0.86, y: 0.635, clearance: 0.19 },
-    { left: 0.07, right: 0.93, y: 0.86, clearance: 0.19 },
+    { left: 0.14, right: 0.86, y: 0.635, clearance: 0.2 },
+    { left: 0.07, right: 0.93, y: 0.86, clearance: 0.2 },
   ],
   tatami: [
     { left: 0.32, right: 0.8, y: 0.41, clearance: 0.22 },
     { left: 0.32, right: 0.95, y: 0.68, clearance: 0.22 },
-    { left: 0.05, right: 0.95, y: 0.92, clearance: 0.19 },
+    { left: 0.05, right: 0.95, y: 0.92, clearance: 0.2 },
   ],
   pegboard: [
     { left: 0.09, right: 0.7, y: 0.29, clearance: 0.22 },
@@ -51,12 +51,12 @@ export const PRESET_BOARDS: Record<PresetKey, Board[]> = {
   ],
   night: [
     { left: 0.1, right: 0.66, y: 0.32, clearance: 0.24 },
-    { left: 0.3, right: 0.91, y: 0.6, clearance: 0.19 },
-    { left: 0.07, right: 0.93, y: 0.885, clearance: 0.19 },
+    { left: 0.3, right: 0.91, y: 0.6, clearance: 0.2 },
+    { left: 0.07, right: 0.93, y: 0.885, clearance: 0.2 },
   ],
   cafe: [
     { left: 0.19, right: 0.81, y: 0.32, clearance: 0.2 },
-    { left: 0.24, right: 0.81, y: 0.565, clearance: 0.19 },
+    { left: 0.24, right: 0.81, y: 0.565, clearance: 0.2 },
     { left: 0.05, right: 0.79, y: 0.825, clearance: 0.2 },
   ],
   studio: [

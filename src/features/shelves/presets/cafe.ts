@@ -13,7 +13,7 @@ import {
   type Transform,
 } from '../../../drawing/shapes';
 import { drawLedge } from './furniture';
-import { CANVAS_RECT, getBoards, HEIGHT, WIDTH } from './layout';
+import { CANVAS_RECT, getBoardsInUnits, HEIGHT, WIDTH } from './layout';
 import {
   createRadialGradient,
   drawContactShadow,
@@ -30,7 +30,8 @@ import { drawBeam } from './textures';
 const TILE_WIDTH = 200;
 const TILE_HEIGHT = 86;
 const TILE_COLORS = ['#24564A', '#2A6152', '#1F4D43', '#2F6857', '#275B50'];
-const STRIPE_WIDTH = WIDTH / 11;
+const STRIPE_COUNT = 11;
+const STRIPE_WIDTH = WIDTH / STRIPE_COUNT;
 const COUNTER_BACK_Y = 1530;
 const COUNTER_FRONT_Y = 1710;
 const BRASS = '#D4A548';
@@ -52,12 +53,13 @@ function drawTiles(canvas: SkCanvas): void {
       );
     }
   }
-  drawFade(canvas, [0, COUNTER_BACK_Y - 140, WIDTH, 140], 'up', '#06181299');
+  drawFade(canvas, [0, COUNTER_BACK_Y - 100, WIDTH, 100], 'up', '#06181299');
 }
 
 function drawAwning(canvas: SkCanvas): void {
-  drawFade(canvas, [0, 130, WIDTH, 260], 'down', '#04120ED9');
-  for (let index = 0; index * STRIPE_WIDTH < WIDTH; index++) {
+  drawFade(canvas, [0, 146, WIDTH, 190], 'down', '#04120ED9');
+  // Stripes beyond both edges converge into the top corners.
+  for (let index = -2; index < STRIPE_COUNT + 2; index++) {
     const x = index * STRIPE_WIDTH;
     const color = index % 2 === 0 ? '#C8553F' : '#FAEFDA';
     const scallop = `a${STRIPE_WIDTH / 2} 52 0 0 0 ${STRIPE_WIDTH} 0`;
@@ -173,7 +175,7 @@ function drawLatte(canvas: SkCanvas, transform: Transform): void {
 }
 
 export function drawCafeCounter(canvas: SkCanvas): void {
-  const [upperBoard, lowerBoard] = getBoards('cafe');
+  const [upperBoard, lowerBoard] = getBoardsInUnits('cafe');
   drawTiles(canvas);
   drawWallShelf(canvas, 260, upperBoard!.y);
   drawWallShelf(canvas, 60, lowerBoard!.y);

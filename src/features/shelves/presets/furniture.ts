@@ -9,13 +9,14 @@ import {
   strokePath,
   toPolygonPath,
 } from '../../../drawing/shapes';
+import { HEIGHT, WIDTH } from './layout';
 import { drawFade, fillGradientRect } from './lighting';
 import { projectX, toSurfacePath } from './perspective';
 import { drawBeam, drawTimber } from './textures';
 
 const LEDGE_DEPTH = 84;
 const LEDGE_THICKNESS = 36;
-const FLUTE_COUNT = 44;
+const FLUTE_COUNT = 36;
 
 interface Ledge {
   left: number;
@@ -38,10 +39,20 @@ export interface Podium {
 }
 
 export function drawTimberSurface(canvas: SkCanvas, bounds: Rect, color: string): void {
+  const [x, y, width, depth] = bounds;
+  // The back edge of an off-centre surface extends beyond its front edge.
+  const textureBounds: Rect = [x - depth, y, width + 2 * depth, depth];
   drawClipped(canvas, toSurfacePath(bounds), () => {
-    drawTimber(canvas, bounds, color);
-    drawFade(canvas, bounds, 'down', '#3A1A0680');
+    drawTimber(canvas, textureBounds, color);
+    drawFade(canvas, textureBounds, 'down', '#3A1A0680');
   });
+}
+
+/** Timber along the left, right and top edges of the canvas. */
+export function drawFrame(canvas: SkCanvas, thickness: number, color: string): void {
+  drawBeam(canvas, [0, 0, thickness, HEIGHT], color);
+  drawBeam(canvas, [WIDTH - thickness, 0, thickness, HEIGHT], color);
+  drawBeam(canvas, [0, 0, WIDTH, thickness], color);
 }
 
 /** A wall-mounted plank and its cast shadow. */
@@ -51,12 +62,12 @@ export function drawLedge(canvas: SkCanvas, { left, right, y, topColor, frontCol
   const backLeft = projectX([left, frontY], backY);
   const backRight = projectX([right, frontY], backY);
   const shadow = toPolygonPath(
-    [backLeft, y],
-    [backRight, y - 40],
+    [backLeft + 30, y + 30],
+    [backRight + 30, y + 30],
     [backRight + 70, y + 130],
-    [backLeft + 10, y + 130],
+    [backLeft + 60, y + 130],
   );
-  fillBlurredPath(canvas, shadow, '#14100C59', 18);
+  fillBlurredPath(canvas, shadow, '#10141C4D', 14);
   drawTimberSurface(canvas, [left, backY, right - left, LEDGE_DEPTH], topColor);
   drawBeam(canvas, [left, frontY, right - left, LEDGE_THICKNESS], frontColor);
 }
@@ -77,8 +88,8 @@ function drawFlutes(canvas: SkCanvas, [x, y, width, height]: Rect, shadowColor: 
     x + (width * (1 - Math.cos((Math.PI * index) / FLUTE_COUNT))) / 2;
   for (let index = 0; index < FLUTE_COUNT; index++) {
     const left = getEdgeX(index);
-    const colors = [`${shadowColor}30`, `${shadowColor}0C`, '#FFFFFF08', '#FFFFFF40'];
-    fillGradientRect(canvas, [left, y, getEdgeX(index + 1) - left, height], 'right', colors);
+    const groove: Rect = [left, y, (getEdgeX(index + 1) - left) * 0.45, height];
+    fillGradientRect(canvas, groove, 'right', [`${shadowColor}38`, `${shadowColor}00`]);
   }
 }
 
@@ -88,16 +99,17 @@ export function drawPodium(canvas: SkCanvas, podium: Podium): void {
   const [x, y, width, depth] = top;
   const side: Rect = [x, y + depth / 2, width, height + depth / 2];
   const topPath = toPodiumPath(podium, 0);
+  const capPath = toPodiumPath(podium, 30);
   drawTransformed(canvas, { x: 18, y: height + 14 }, () =>
     fillBlurredPath(canvas, topPath, `${shadowColor}99`, 14),
   );
   drawClipped(canvas, toPodiumPath(podium, height), () => {
     fillRect(canvas, side, sideColor);
     drawFlutes(canvas, side, shadowColor);
-    fillBlurredPath(canvas, toPodiumPath(podium, 44), `${shadowColor}66`, 8);
-    fillPath(canvas, toPodiumPath(podium, 30), sideColor);
-    drawFade(canvas, [x, side[1], 200, side[3]], 'right', '#FFFFFF80');
-    drawFade(canvas, [x + width - 360, side[1], 360, side[3]], 'left', `${shadowColor}80`);
+    for (const spread of [36, 26, 16, 8]) strokePath(canvas, capPath, `${shadowColor}17`, spread);
+    fillPath(canvas, capPath, sideColor);
+    drawFade(canvas, [x, side[1], 140, side[3]], 'right', '#FFFFFF80');
+    drawFade(canvas, [x + width - 260, side[1], 260, side[3]], 'left', `${shadowColor}80`);
   });
   fillPath(canvas, topPath, topColor);
   strokePath(canvas, topPath, '#FFFFFFB3', 4);

@@ -10,10 +10,16 @@ import {
   type Rect,
   strokePath,
 } from '../../../drawing/shapes';
-import { getBoards, HEIGHT, WIDTH } from './layout';
-import { createLinearGradient, drawFade, drawGlow, fillGradientRect } from './lighting';
+import { CANVAS_RECT, getBoardsInUnits, HEIGHT, WIDTH } from './layout';
+import {
+  createLinearGradient,
+  drawFade,
+  drawGlow,
+  fillBandedGradient,
+  fillGradientRect,
+} from './lighting';
 import { toSurfacePath } from './perspective';
-import { drawScrew, drawSparkle } from './props';
+import { drawSparkle } from './props';
 
 const FRAME_WIDTH = 44;
 const INNER_WIDTH = WIDTH - 2 * FRAME_WIDTH;
@@ -25,10 +31,10 @@ const LAMP_POSITIONS = [380, 800, 1220];
 const STEEL_COLORS = ['#69757F', '#2A323A', '#1A2026', '#11151A', '#39434C'];
 
 function drawBackPanel(canvas: SkCanvas): void {
-  fillGradientRect(canvas, [0, 0, WIDTH, BASE_Y], 'down', ['#1D4257', '#132D40', '#1C4258']);
-  for (let x = BACK_LEFT; x < WIDTH - BACK_LEFT; x += BACK_WIDTH / 40) {
-    fillRect(canvas, [x, 0, 9, BASE_Y], '#04101C26');
-    fillRect(canvas, [x + 9, 0, 3, BASE_Y], '#BFE9FF12');
+  fillBandedGradient(canvas, CANVAS_RECT, ['#1F485E', '#1D445A', '#1A3C52', '#24546C', '#24546C']);
+  for (let x = BACK_LEFT; x < WIDTH - BACK_LEFT; x += 36) {
+    fillRect(canvas, [x, 0, 6, BASE_Y], '#17374B');
+    fillRect(canvas, [x + 6, 0, 2, BASE_Y], '#2B5A72');
   }
 }
 
@@ -52,7 +58,7 @@ function drawLightBox(canvas: SkCanvas): void {
 function drawGlassShelf(canvas: SkCanvas, y: number, depth: number): void {
   const frontY = y + 40;
   const surface = toSurfacePath([FRAME_WIDTH + 8, frontY - depth, INNER_WIDTH - 16, depth]);
-  drawFade(canvas, [BACK_LEFT, frontY + 18, BACK_WIDTH, 220], 'down', '#8FE6E647');
+  drawFade(canvas, [BACK_LEFT, frontY + 18, BACK_WIDTH, 150], 'down', '#8FE6E647');
   fillPath(
     canvas,
     surface,
@@ -88,7 +94,7 @@ function drawSideWall(canvas: SkCanvas): void {
     '#2B566C',
     '#6FA9C4',
   ]);
-  drawFade(canvas, [BACK_LEFT, 0, 170, BASE_Y], 'right', '#9EDFFF8C');
+  drawFade(canvas, [BACK_LEFT, 0, 130, BASE_Y], 'right', '#9EDFFF8C');
   fillRect(canvas, [BACK_LEFT - 4, 0, 8, BASE_Y], '#F2FCFF');
 }
 
@@ -122,13 +128,12 @@ function drawHousing(canvas: SkCanvas): void {
   const brass = ['#8A6A2F', '#F6E2A4', '#B8903F', '#EED48C', '#8A6A2F'];
   fillGradientRect(canvas, [0, CEILING_Y - 8, WIDTH, 8], 'right', brass);
   fillGradientRect(canvas, [0, BASE_Y, WIDTH, 10], 'right', brass);
-  drawScrew(canvas, { x: 130, y: 1914, scale: 1.9 });
-  drawGlow(canvas, [214, 1914, 26], '#6BFFD099');
-  fillEllipse(canvas, [214, 1914, 6], '#D6FFF1');
+  fillGradientRect(canvas, [774, 1886, 52, 52], 'down', brass, 26);
+  fillPath(canvas, 'M796 1911a8 8 0 1 1 8 0l3 16h-14Z', '#12171C');
 }
 
 export function drawGlassCase(canvas: SkCanvas): void {
-  const shelves = getBoards('glass').slice(0, -1);
+  const shelves = getBoardsInUnits('glass').slice(0, -1);
   drawBackPanel(canvas);
   drawOnBothSides(canvas, () => drawSideWall(canvas));
   drawLightBox(canvas);

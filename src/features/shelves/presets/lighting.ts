@@ -18,6 +18,7 @@ type Direction = 'down' | 'up' | 'right' | 'left';
 /** Evenly spaced opacity factors. */
 const EDGE_FALLOFF = [1, 0.56, 0.25, 0.07, 0];
 const GLOW_FALLOFF = [1, 0.86, 0.56, 0.26, 0.07, 0];
+const BAND_HEIGHT = 4;
 
 function scaleOpacity(color: string, factor: number): string {
   const alpha = Math.round(parseInt(color.slice(7) || 'FF', 16) * factor);
@@ -59,6 +60,30 @@ export function fillGradientRect(
   const end: Coordinates = isVertical ? [x, y + height] : [x + width, y];
   const gradient = createLinearGradient([x, y], end, isReversed ? [...colors].reverse() : colors);
   fillRect(canvas, rect, gradient, cornerRadius);
+}
+
+function interpolateColors(colors: string[], progress: number): string {
+  const position = progress * (colors.length - 1);
+  const start = Skia.Color(colors[Math.floor(position)]!);
+  const end = Skia.Color(colors[Math.ceil(position)]!);
+  const channels = [0, 1, 2].map((index) =>
+    Math.round(255 * (start[index]! + (end[index]! - start[index]!) * (position % 1))),
+  );
+  return `rgb(${channels.join(',')})`;
+}
+
+/** An opaque top-to-bottom gradient for large areas, where solid bands are faster than a shader. */
+export function fillBandedGradient(canvas: SkCanvas, rect: Rect, colors: string[]): void {
+  const [x, y, width, height] = rect;
+  for (let offset = 0; offset < height; offset += BAND_HEIGHT) {
+    // Bands overlap, so that anti-aliasing leaves no seams at thumbnail scale.
+    const bandHeight = Math.min(6 * BAND_HEIGHT, height - offset);
+    fillRect(
+      canvas,
+      [x, y + offset, width, bandHeight],
+      interpolateColors(colors, offset / height),
+    );
+  }
 }
 
 /** Fades `color` out across `rect`: ambient occlusion, or light spilling from an edge. */

@@ -10,16 +10,15 @@ import {
   fillPath,
   fillRect,
   strokePath,
-  toEllipsePath,
   type Transform,
 } from '../../../drawing/shapes';
-import { getBoards, HEIGHT, WIDTH } from './layout';
-import { createLinearGradient, createRadialGradient, drawGlow, fillGradientRect } from './lighting';
+import { getBoardsInUnits, HEIGHT, WIDTH } from './layout';
+import { createRadialGradient, drawGlow, fillBandedGradient } from './lighting';
 import { drawSparkle } from './props';
 import { createRandomSource } from './random';
 
 const STAR_COLORS = ['#FFFFFFE6', '#BFD4FF99', '#FFE6B8B3', '#FFFFFF59'];
-const PUFF_SPACING = 104;
+const PUFF_SPACING_IN_RADII = 1.35;
 
 interface CloudLayer {
   left: number;
@@ -50,7 +49,7 @@ function drawStarField(canvas: SkCanvas): void {
 function drawMilkyWay(canvas: SkCanvas): void {
   const getRandom = createRandomSource(3);
   drawTransformed(canvas, { x: 720, y: 700, degrees: 48 }, () => {
-    drawGlow(canvas, [0, 0, 1250, 270], '#7F8CFF52');
+    drawGlow(canvas, [0, 0, 1150, 220], '#7F8CFF52');
     drawGlow(canvas, [-480, 10, 420, 110], '#9FE0FF3D');
     drawGlow(canvas, [420, -20, 480, 130], '#FFA8E047');
     for (let index = 0; index < 700; index++) {
@@ -71,7 +70,6 @@ function drawMoon(canvas: SkCanvas, transform: Transform): void {
   ];
   drawTransformed(canvas, transform, () => {
     drawGlow(canvas, [20, 20, 360], '#C9C4FF47');
-    fillEllipse(canvas, [0, 0, 148], '#1A1F5447');
     fillBlurredPath(canvas, crescent, '#FFE9A8', 18);
     fillPath(
       canvas,
@@ -96,97 +94,99 @@ function drawHangingStar(canvas: SkCanvas, [x, y]: Coordinates, threadLength: nu
   }
 }
 
-/** A row of puffs that shrink towards both ends, rim-lit by the moon. */
-function drawCloudLayer(canvas: SkCanvas, layer: CloudLayer): void {
-  const { left, right, y, radius, litColor, shadedColor } = layer;
+/** A staggered row of puffs that shrink towards both ends, ordered from back to front. */
+function createPuffs({ left, right, y, radius }: CloudLayer): Required<Ellipse>[] {
   const getRandom = createRandomSource(y);
-  const puffCount = Math.round((right - left) / PUFF_SPACING);
-  const outline = Array.from({ length: puffCount + 1 }, (_, index) => {
-    const progress = index / puffCount;
-    const puffRadius = radius * (0.55 + 0.45 * Math.sin(Math.PI * progress)) * getRandom(0.8, 1.25);
-    const x = left + (right - left) * progress + getRandom(-16, 16);
-    return toEllipsePath([
-      x,
-      y + getRandom(-0.14, 0.14) * radius,
-      Math.max(puffRadius * 1.2, 84),
-      puffRadius,
-    ]);
-  }).join('');
-  drawTransformed(canvas, { x: 3, y: -4 }, () => fillPath(canvas, outline, '#FFF3E080'));
-  fillPath(
-    canvas,
-    outline,
-    createLinearGradient([0, y - radius * 0.7], [0, y + radius], [litColor, shadedColor]),
-  );
+  const puffCount = Math.round((right - left) / (radius * PUFF_SPACING_IN_RADII)) + 1;
+  const puffs = Array.from({ length: puffCount }, (_, index): Required<Ellipse> => {
+    const progress = index / (puffCount - 1);
+    const fullness = Math.sin(Math.PI * progress);
+    const radiusY = radius * (0.62 + 0.3 * fullness) * getRandom(0.85, 1.2);
+    const stagger = (index % 2 === 0 ? 1 : -1) * getRandom(0.08, 0.3) * radius;
+    return [
+      left + (right - left) * progress,
+      y + stagger,
+      Math.max(radiusY * 1.3, radius * 1.1),
+      radiusY,
+    ];
+  });
+  return puffs.sort(([, firstY], [, secondY]) => firstY - secondY);
+}
+
+function drawCloudLayer(canvas: SkCanvas, layer: CloudLayer): void {
+  const colors = [layer.litColor, layer.litColor, layer.shadedColor];
+  for (const puff of createPuffs(layer)) {
+    const [x, y, radiusX, radiusY] = puff;
+    const highlight: Coordinates = [x + radiusX * 0.15, y - radiusY * 1.8];
+    fillEllipse(canvas, puff, createRadialGradient(highlight, radiusY * 2.9, colors));
+  }
 }
 
 function drawFloatingCloud(canvas: SkCanvas, { left, right, y }: Board): void {
   drawCloudLayer(canvas, {
-    left: left + 30,
-    right: right - 30,
-    y: y - 40,
-    radius: 96,
-    litColor: '#A9A2E6',
-    shadedColor: '#6A62B8',
-  });
-  drawCloudLayer(canvas, {
     left: left + 50,
     right: right - 50,
-    y: y + 76,
-    radius: 84,
-    litColor: '#C4B8F0',
-    shadedColor: '#7F70C6',
+    y: y - 44,
+    radius: 100,
+    litColor: '#A59EE4',
+    shadedColor: '#5A52A8',
   });
   drawCloudLayer(canvas, {
-    left: left - 10,
-    right: right + 10,
-    y: y + 16,
-    radius: 74,
-    litColor: '#FFFAFA',
-    shadedColor: '#C2B4EE',
+    left: left + 90,
+    right: right - 90,
+    y: y + 84,
+    radius: 70,
+    litColor: '#B4A6EA',
+    shadedColor: '#6F60BA',
+  });
+  drawCloudLayer(canvas, {
+    left,
+    right,
+    y: y + 22,
+    radius: 84,
+    litColor: '#FBF5FF',
+    shadedColor: '#AE9EE6',
   });
 }
 
 function drawCloudSea(canvas: SkCanvas, y: number): void {
   const span = { left: -300, right: WIDTH + 300 };
+  fillRect(canvas, [0, y - 100, WIDTH, HEIGHT], '#A98CD2');
   drawCloudLayer(canvas, {
     ...span,
-    y: y - 110,
+    y: y - 100,
     radius: 90,
-    litColor: '#D9A0CC',
+    litColor: '#DDA6D2',
     shadedColor: '#8F70BE',
   });
-  fillRect(canvas, [0, y - 70, WIDTH, HEIGHT], '#9A7FC8');
   drawCloudLayer(canvas, {
     ...span,
-    y: y + 30,
-    radius: 124,
-    litColor: '#FFF4F4',
-    shadedColor: '#C4AEE8',
+    y: y + 36,
+    radius: 140,
+    litColor: '#FFF1F5',
+    shadedColor: '#B79CDC',
   });
   drawCloudLayer(canvas, {
     ...span,
-    y: y + 210,
-    radius: 116,
-    litColor: '#E6D8F8',
-    shadedColor: '#9480D0',
+    y: y + 226,
+    radius: 100,
+    litColor: '#BFAEEC',
+    shadedColor: '#7A66C0',
   });
 }
 
 export function drawNightSky(canvas: SkCanvas): void {
-  const boards = getBoards('night');
-  fillGradientRect(canvas, [0, 0, WIDTH, 1720], 'down', [
-    '#0B1034',
-    '#161C54',
-    '#282A74',
-    '#51409A',
-    '#D98CB4',
-  ]);
+  const boards = getBoardsInUnits('night');
+  fillBandedGradient(
+    canvas,
+    [0, 0, WIDTH, 1720],
+    ['#0B1034', '#161C54', '#282A74', '#51409A', '#D98CB4'],
+  );
   drawMilkyWay(canvas);
   drawStarField(canvas);
   drawMoon(canvas, { x: 1330, y: 270 });
   drawHangingStar(canvas, [170, 660], 290);
-  drawHangingStar(canvas, [290, 660], 440);
+  drawHangingStar(canvas, [290, 660], 390);
   drawHangingStar(canvas, [1380, 408], 190);
   for (const board of boards.slice(0, -1)) drawFloatingCloud(canvas, board);
   drawCloudSea(canvas, boards.at(-1)!.y);

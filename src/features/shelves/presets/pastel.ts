@@ -10,11 +10,12 @@ import {
   type Transform,
 } from '../../../drawing/shapes';
 import { drawPodium, type Podium } from './furniture';
-import { CANVAS_RECT, getBoards, HEIGHT, WIDTH } from './layout';
+import { CANVAS_RECT, getBoardsInUnits, HEIGHT, WIDTH } from './layout';
 import {
   createLinearGradient,
   drawFade,
   drawGlow,
+  fillBandedGradient,
   fillGradientRect,
   shadeSphere,
 } from './lighting';
@@ -24,8 +25,8 @@ const FLOOR_Y = 1600;
 const ARCH_COLORS = ['#FFF6EC', '#FFE3A8', '#FFC2B8'];
 const PENNANT_COLORS = ['#8FD9C6', '#FFDF8E', '#C3B0F0', '#FFFFFF', '#FF9FB4'];
 const STEP_STYLES = [
-  { height: 380, topColor: '#F0E8FF', sideColor: '#CFBDF4', shadowColor: '#6F54B0' },
-  { height: 380, topColor: '#E6FAF2', sideColor: '#A9E3D1', shadowColor: '#3C8C86' },
+  { height: 340, topColor: '#F0E8FF', sideColor: '#CFBDF4', shadowColor: '#6F54B0' },
+  { height: 340, topColor: '#E6FAF2', sideColor: '#A9E3D1', shadowColor: '#3C8C86' },
   { height: 130, topColor: '#FFF5DC', sideColor: '#FFD2B0', shadowColor: '#C06A62' },
 ];
 
@@ -35,9 +36,9 @@ function toArchPath(radius: number): string {
 
 function drawRoom(canvas: SkCanvas): void {
   fillRect(canvas, CANVAS_RECT, '#FBD0DA');
-  for (let x = 20; x < WIDTH; x += 100) fillRect(canvas, [x, 0, 50, FLOOR_Y], '#FFFFFF30');
-  drawFade(canvas, [WIDTH - 420, 0, 420, FLOOR_Y], 'left', '#C9709A52');
-  fillGradientRect(canvas, [0, FLOOR_Y, WIDTH, HEIGHT - FLOOR_Y], 'down', ['#E5AFC3', '#FCE3E8']);
+  for (let x = 20; x < WIDTH; x += 100) fillRect(canvas, [x, 0, 50, FLOOR_Y], '#FCDAE2');
+  drawFade(canvas, [WIDTH - 240, 0, 240, FLOOR_Y], 'left', '#C9709A52');
+  fillBandedGradient(canvas, [0, FLOOR_Y, WIDTH, HEIGHT - FLOOR_Y], ['#E5AFC3', '#FCE3E8']);
   fillGradientRect(canvas, [0, FLOOR_Y - 50, WIDTH, 50], 'down', ['#FFFFFF', '#F3DCE2']);
 }
 
@@ -59,10 +60,11 @@ function drawSky(canvas: SkCanvas): void {
   }
 }
 
-/** The shadow that the rim of an arch casts into its opening. */
-function drawArchShadow(canvas: SkCanvas, radius: number): void {
-  const crescent = `M${WIDTH / 2 - radius - 20} 1300V760a${radius + 20} ${radius + 20} 0 0 1 ${2 * radius + 40} 0h4a${radius} ${radius - 20} 0 0 0 ${-2 * radius} 0V1300Z`;
-  drawClipped(canvas, toArchPath(radius), () => fillBlurredPath(canvas, crescent, '#7A4A8C59', 14));
+/** The shadow that the rim of the arch casts into its opening. */
+function drawArchShadow(canvas: SkCanvas, opening: string): void {
+  drawTransformed(canvas, { x: 8, y: 10 }, () => {
+    for (const spread of [52, 44, 36, 28]) strokePath(canvas, opening, '#7A4A8C14', spread);
+  });
 }
 
 function drawArch(canvas: SkCanvas): void {
@@ -73,8 +75,11 @@ function drawArch(canvas: SkCanvas): void {
     fillPath(canvas, arch, color);
     strokePath(canvas, arch, '#FFFFFFB3', 3);
   });
-  drawClipped(canvas, toArchPath(502), () => drawSky(canvas));
-  drawArchShadow(canvas, 502);
+  const opening = toArchPath(502);
+  drawClipped(canvas, opening, () => {
+    drawSky(canvas);
+    drawArchShadow(canvas, opening);
+  });
 }
 
 function drawBunting(canvas: SkCanvas, start: Coordinates, end: Coordinates): void {
@@ -105,8 +110,8 @@ function drawBalloon(canvas: SkCanvas, transform: Transform, color: string): voi
 }
 
 function drawSteps(canvas: SkCanvas): void {
-  const steps = getBoards('pastel').map(({ left, right, y }, index): Podium => {
-    const depth = 110 + index * 40;
+  const steps = getBoardsInUnits('pastel').map(({ left, right, y }, index): Podium => {
+    const depth = 120 + index * 50;
     return {
       top: [left - 50, y + 50 - depth, right - left + 100, depth],
       endRadius: 150,

@@ -6,26 +6,27 @@ import {
   fillEllipse,
   fillPath,
   fillRect,
-  type Rect,
   strokePath,
   toEllipsePath,
   toRectPath,
   type Transform,
 } from '../../../drawing/shapes';
-import { drawLedge } from './furniture';
-import { CANVAS_RECT, getBoards, HEIGHT, WIDTH } from './layout';
+import { drawFrame, drawLedge } from './furniture';
+import { CANVAS_RECT, getBoardsInUnits, HEIGHT, WIDTH } from './layout';
 import {
   createLinearGradient,
   drawContactShadow,
   drawFade,
   drawGlow,
+  fillBandedGradient,
   fillCylinder,
   fillGradientRect,
 } from './lighting';
 import { drawGlossyCapsule, drawScrew, drawSparkle } from './props';
+import { drawBeam } from './textures';
 
-const PANEL: Rect = [44, 44, 1512, 1912];
-const PANEL_RADIUS = 56;
+const FRAME_WIDTH = 40;
+const BIRCH = '#EBC896';
 const HOLE_SPACING = 80;
 const PENCILS = [
   { degrees: -13, length: 230, color: '#F2664F' },
@@ -34,31 +35,22 @@ const PENCILS = [
 ];
 
 function drawPanel(canvas: SkCanvas): void {
-  const [x, y, width, height] = PANEL;
-  fillRect(canvas, CANVAS_RECT, '#F3EBDF');
-  drawFade(canvas, [x + width, y + 50, 44, height - 70], 'right', '#4A382473');
-  drawFade(canvas, [x + 50, y + height, width - 70, 44], 'down', '#4A382473');
-  fillRect(canvas, [x - 8, y - 8, width + 16, height + 16], '#DDB98A', PANEL_RADIUS + 8);
-  fillRect(
-    canvas,
-    PANEL,
-    createLinearGradient([200, 0], [1300, HEIGHT], ['#A5D2E2', '#6BA3C2']),
-    PANEL_RADIUS,
-  );
-  fillBlurredPath(
-    canvas,
-    'M60 130L760 420V1000L60 710ZM820 445L1480 718V1298L820 1025ZM60 770L760 1060V1640L60 1350ZM820 1085L1480 1358V1900L820 1665Z',
-    '#FFF8DC33',
-    14,
-  );
+  fillBandedGradient(canvas, CANVAS_RECT, ['#A3D3E6', '#8CC3DD', '#72ABCC']);
+  drawGlow(canvas, [400, 260, 600, 440], '#FFFFFF4D');
+}
+
+function drawFrameShadow(canvas: SkCanvas): void {
+  drawFade(canvas, [0, FRAME_WIDTH, WIDTH, 80], 'down', '#12304473');
+  drawFade(canvas, [FRAME_WIDTH, 0, 60, HEIGHT], 'right', '#12304466');
+  drawFade(canvas, [WIDTH - FRAME_WIDTH - 20, 0, 20, HEIGHT], 'left', '#12304440');
 }
 
 function drawHoles(canvas: SkCanvas): void {
   for (let y = 160; y < HEIGHT - 100; y += HOLE_SPACING) {
     for (let x = 120; x < WIDTH - 100; x += HOLE_SPACING) {
       fillEllipse(canvas, [x + 1, y + 2, 11], '#FFFFFF73');
-      fillEllipse(canvas, [x, y, 10], '#34586F');
-      fillEllipse(canvas, [x + 2, y + 3, 7], '#5A849C');
+      fillEllipse(canvas, [x, y, 10], '#436C86');
+      fillEllipse(canvas, [x + 2, y + 3, 7], '#6994AD');
     }
   }
   for (const x of [96, WIDTH - 96]) {
@@ -95,7 +87,7 @@ function drawScissors(canvas: SkCanvas, [x, y]: Coordinates): void {
   drawTransformed(canvas, { x: x + 34, y: y + 40, degrees: 8 }, () => {
     fillBlurredPath(canvas, 'M-10 70H34L42 290L12 190L-16 290Z', '#12304459', 6);
     const steel = createLinearGradient([-30, 0], [30, 0], ['#FFFFFF', '#C2CCD4', '#F0F4F6']);
-    fillPath(canvas, 'M32 44L12 130L-28 280Q-32 180 -10 100L14 40Z', '#AEBAC4');
+    fillPath(canvas, 'M32 44L12 130L-28 280Q-32 180 -10 100L14 40Z', '#7F8E9A');
     fillPath(canvas, 'M-32 44L-12 130L28 280Q32 180 10 100L-14 40Z', steel);
     strokeRaisedPath(
       canvas,
@@ -149,13 +141,16 @@ function drawPencilCup(canvas: SkCanvas, transform: Transform): void {
 function drawPeggedLedge(canvas: SkCanvas, left: number, right: number, y: number): void {
   drawPeg(canvas, [left + 96, y + 64]);
   drawPeg(canvas, [right - 96, y + 64]);
-  drawLedge(canvas, { left, right, y, topColor: '#FBE6C2', frontColor: '#EBC896' });
+  drawLedge(canvas, { left, right, y, topColor: '#FBE6C2', frontColor: BIRCH });
 }
 
 export function drawPegboard(canvas: SkCanvas): void {
   drawPanel(canvas);
   drawHoles(canvas);
-  getBoards('pegboard').forEach(({ left, right, y }, index, boards) => {
+  drawFrameShadow(canvas);
+  drawBeam(canvas, [0, HEIGHT - FRAME_WIDTH, WIDTH, FRAME_WIDTH], BIRCH);
+  drawFrame(canvas, FRAME_WIDTH, BIRCH);
+  getBoardsInUnits('pegboard').forEach(({ left, right, y }, index, boards) => {
     const hasPencilCup = index === boards.length - 1;
     drawPeggedLedge(canvas, left - 40, right + (hasPencilCup ? 248 : 40), y);
   });

@@ -5,16 +5,17 @@ import {
   fillBlurredPath,
   fillEllipse,
   fillRect,
+  strokePath,
   toEllipsePath,
   type Transform,
 } from '../../../drawing/shapes';
 import { drawPodium } from './furniture';
-import { CANVAS_RECT, getBoards, HEIGHT, WIDTH } from './layout';
+import { CANVAS_RECT, getBoardsInUnits, HEIGHT, WIDTH } from './layout';
 import {
   createRadialGradient,
   drawFade,
   drawGlow,
-  fillGradientRect,
+  fillBandedGradient,
   shadeSphere,
 } from './lighting';
 import { drawSpeckles } from './textures';
@@ -25,24 +26,25 @@ const PLASTER = { topColor: '#FFFDF9', sideColor: '#F0EAE1', shadowColor: '#6E60
 
 /** A seamless backdrop that curves into the floor. */
 function drawBackdrop(canvas: SkCanvas): void {
-  fillRect(canvas, CANVAS_RECT, '#D6CCC0');
-  fillGradientRect(canvas, [0, COVE_Y, WIDTH, HEIGHT - COVE_Y], 'down', [
-    '#D6CCC0',
-    '#C6BBAE',
-    '#E2DAD0',
-    '#EDE7DE',
-    '#E9E2D8',
-  ]);
-  drawFade(canvas, [WIDTH - 460, 0, 460, HEIGHT], 'left', '#5A4A3C3D');
+  fillRect(canvas, CANVAS_RECT, '#CBBDAE');
+  fillBandedGradient(
+    canvas,
+    [0, COVE_Y, WIDTH, HEIGHT - COVE_Y],
+    ['#CBBDAE', '#BBAC9C', '#D9CEC1', '#EDE7DE', '#E9E2D8'],
+  );
+  drawFade(canvas, [WIDTH - 340, 0, 340, HEIGHT], 'left', '#5A4A3C3D');
 }
 
 function drawSpotlight(canvas: SkCanvas): void {
-  const core = Array<string>(14).fill('#FBF2E2');
-  fillEllipse(
-    canvas,
-    [800, 760, 620],
-    createRadialGradient([800, 760], 620, [...core, '#F9EDDA', '#F6E6CFE6', '#F0DEC600']),
-  );
+  const core = Array<string>(18).fill('#F3E6D2');
+  const penumbra = createRadialGradient([800, 760], 630, [
+    ...core,
+    '#F1E2CCE6',
+    '#EDDCC459',
+    '#EDDCC400',
+  ]);
+  fillEllipse(canvas, [800, 760, 540], '#F3E6D2');
+  strokePath(canvas, toEllipsePath([800, 760, 580]), penumbra, 100);
 }
 
 /** The shadow of a palm frond outside the frame, which grows from the origin along the x axis. */
@@ -56,7 +58,7 @@ function drawFrondShadow(canvas: SkCanvas, transform: Transform): void {
     return [droop - reach, droop + reach]
       .map(
         (rise) =>
-          `${base}q${lean * 0.2} ${rise * 0.7} ${lean} ${rise}q${-lean * 0.35} ${-rise * 0.62} ${-lean} ${-rise}Z`,
+          `${base}q${lean * 0.2} ${rise * 0.7} ${lean} ${rise}q${-lean * 0.48} ${-rise * 0.5} ${-lean} ${-rise}Z`,
       )
       .join('');
   });
@@ -75,7 +77,7 @@ function drawStoneBall(canvas: SkCanvas, [x, y]: Coordinates, radius: number, co
 }
 
 export function drawStudio(canvas: SkCanvas): void {
-  const [upperBoard, lowerBoard] = getBoards('studio');
+  const [upperBoard, lowerBoard] = getBoardsInUnits('studio');
   drawBackdrop(canvas);
   drawSpotlight(canvas);
   drawFrondShadow(canvas, { x: -90, y: -10, degrees: 26 });

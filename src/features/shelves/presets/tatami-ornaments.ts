@@ -50,6 +50,7 @@ export function drawHangingScroll(canvas: SkCanvas, transform: Transform): void 
   drawTransformed(canvas, transform, () => {
     fillBlurredPath(canvas, toRectPath([-104, 76, 236, 720]), '#241A0873', 8);
     strokePath(canvas, 'M-60 62L0 0L60 62', '#4A3820', 3);
+    fillEllipse(canvas, [0, 2, 6], '#C6A55A');
     fillRect(canvas, [-116, 60, 232, 720], '#394C5C');
     for (let y = 68; y < 776; y += 10) fillRect(canvas, [-116, y, 232, 2], '#FFFFFF10');
     fillRect(canvas, [-92, 168, 184, 508], '#C6A55A');

@@ -10,7 +10,7 @@ import {
   strokePath,
 } from '../../../drawing/shapes';
 import { drawLedge, drawTimberSurface } from './furniture';
-import { getBoards, HEIGHT, WIDTH } from './layout';
+import { getBoardsInUnits, HEIGHT, WIDTH } from './layout';
 import { drawContactShadow, drawFade, drawGlow, fillGradientRect } from './lighting';
 import { projectX, toSurfacePath } from './perspective';
 import { createRandomSource } from './random';
@@ -26,14 +26,14 @@ const CUPBOARD_BOTTOM = 300;
 
 function drawClayWall(canvas: SkCanvas): void {
   const wall: Rect = [0, 0, WIDTH, FLOOR_Y];
-  fillRect(canvas, wall, '#A9A06C');
+  fillRect(canvas, wall, '#BDB283');
   drawShojiLight(canvas);
   drawSpeckles(canvas, wall, ['#4A401C30', '#FFF8D040']);
   drawFade(canvas, [0, LINTEL_HEIGHT, PILLAR_X, 300], 'down', '#241A08A6');
   drawFade(canvas, [PILLAR_X, CUPBOARD_BOTTOM, WIDTH - PILLAR_X, 220], 'down', '#241A08A6');
-  drawFade(canvas, [0, 0, 130, FLOOR_Y], 'right', '#241A0873');
-  drawFade(canvas, [PILLAR_X, 0, 190, FLOOR_Y], 'right', '#241A0899');
-  drawFade(canvas, [WIDTH - 160, 0, 160, FLOOR_Y], 'left', '#241A0873');
+  drawFade(canvas, [0, 0, 90, FLOOR_Y], 'right', '#241A0873');
+  drawFade(canvas, [PILLAR_X, 0, 150, FLOOR_Y], 'right', '#241A0899');
+  drawFade(canvas, [WIDTH - 110, 0, 110, FLOOR_Y], 'left', '#241A0873');
   drawFade(canvas, [0, DAIS_BACK_Y - 90, WIDTH, 90], 'up', '#241A0859');
 }
 
@@ -45,7 +45,7 @@ function drawShojiLight(canvas: SkCanvas): void {
       panes.push(`M${680 + column * 180} ${400 + row * 160 + column * 54}l162 48v142l-162 -48Z`);
     }
   }
-  fillBlurredPath(canvas, panes.join(''), '#FFEDB066', 8);
+  fillBlurredPath(canvas, panes.join(''), '#FFF3C480', 8);
 }
 
 function drawCupboard(canvas: SkCanvas): void {
@@ -101,7 +101,7 @@ function drawDais(canvas: SkCanvas): void {
 function drawRushWeave(canvas: SkCanvas): void {
   const getRandom = createRandomSource(1);
   fillRect(canvas, [0, FLOOR_Y, WIDTH, HEIGHT - FLOOR_Y], '#CBC584');
-  for (let x = -260; x < WIDTH + 260; x += 9) {
+  for (let x = -260; x < WIDTH + 260; x += 11) {
     const color = getRandom(0, 1) < 0.6 ? '#6B702C2B' : '#FFFBD047';
     strokePath(canvas, `M${x} ${HEIGHT}L${projectX([x, HEIGHT], FLOOR_Y)} ${FLOOR_Y}`, color, 2);
   }
@@ -155,7 +155,7 @@ function drawPillar(canvas: SkCanvas): void {
 export function drawTatamiAlcove(canvas: SkCanvas): void {
   drawClayWall(canvas);
   drawCupboard(canvas);
-  drawStaggeredShelves(canvas, getBoards('tatami')[0]!.y);
+  drawStaggeredShelves(canvas, getBoardsInUnits('tatami')[0]!.y);
   drawHangingScroll(canvas, { x: 204, y: 140 });
   drawFloor(canvas);
   drawDais(canvas);

@@ -9,7 +9,7 @@ import {
 } from '../../../drawing/shapes';
 import { createRandomSource, type RandomSource } from './random';
 
-const AREA_PER_FIBER = 2600;
+const FIBER_DENSITY = 0.002;
 const AREA_PER_SPECKLE = 1100;
 
 function drawFibers(
@@ -18,8 +18,9 @@ function drawFibers(
   breadth: number,
   getRandom: RandomSource,
 ): void {
-  for (let index = 0; index < (length * breadth) / AREA_PER_FIBER; index++) {
-    const isBand = index % 8 === 0;
+  const fiberCount = length * Math.sqrt(breadth) * FIBER_DENSITY;
+  for (let index = 0; index < fiberCount; index++) {
+    const isBand = index % 10 === 0;
     const span = getRandom(160, 520) * (isBand ? 2 : 1);
     const bend = getRandom(-7, 7);
     const thickness = isBand ? getRandom(20, 50) : getRandom(2, 6);
@@ -38,7 +39,7 @@ function drawGrowthRings(
   getRandom: RandomSource,
 ): void {
   const centerY = breadth * getRandom(0.35, 0.65);
-  for (let tipX = getRandom(0, 120); tipX < length + 300; tipX += getRandom(50, 190)) {
+  for (let tipX = getRandom(0, 120); tipX < length + 300; tipX += getRandom(80, 300)) {
     const spread = breadth * getRandom(0.24, 0.3);
     const [top, bottom] = [centerY - spread, centerY + spread];
     const [upper, lower] = [centerY - spread * 0.45, centerY + spread * 0.45];

@@ -10,20 +10,28 @@ import {
   toEllipsePath,
   toRectPath,
 } from '../../../drawing/shapes';
-import { drawTimberSurface } from './furniture';
-import { getBoards, HEIGHT, WIDTH } from './layout';
-import { drawContactShadow, drawFade, drawGlow, fillCylinder, shadeSphere } from './lighting';
+import { drawFrame, drawTimberSurface } from './furniture';
+import { CANVAS_RECT, getBoardsInUnits, HEIGHT, WIDTH } from './layout';
+import {
+  drawContactShadow,
+  drawFade,
+  drawGlow,
+  fillCylinder,
+  fillGradientRect,
+  shadeSphere,
+} from './lighting';
 import { drawPottedPlant, drawVine } from './plants';
-import { drawCord, drawGlossyCapsule, drawScrew } from './props';
+import { drawCord, drawGlossyCapsule } from './props';
 import { drawBeam, drawTimber } from './textures';
 
 const FRAME_WIDTH = 56;
 const FRAME_COLOR = '#D29C60';
+const SHADED_COLOR = '#6E4224';
 const SIDE_WIDTH = 72;
 const BACK_LEFT = FRAME_WIDTH + SIDE_WIDTH;
 const BACK_WIDTH = WIDTH - 2 * BACK_LEFT;
 const BOARD_THICKNESS = 48;
-const PLANK_COLORS = ['#A56C3C', '#B07845', '#A87040', '#B57E4A', '#AB7241', '#B27A47', '#A66D3D'];
+const PLANK_COLORS = ['#8F5A32', '#9C663A', '#935D34', '#A26C3F', '#966036', '#9F693C', '#905B32'];
 const BOOKS = [
   { x: 84, width: 58, height: 340, degrees: 0, color: '#35605A' },
   { x: 143, width: 44, height: 300, degrees: 0, color: '#EBDDBF' },
@@ -32,6 +40,7 @@ const BOOKS = [
 ];
 
 function drawBackPanel(canvas: SkCanvas): void {
+  fillRect(canvas, CANVAS_RECT, SHADED_COLOR);
   const plankWidth = BACK_WIDTH / PLANK_COLORS.length;
   PLANK_COLORS.forEach((color, index) => {
     const x = BACK_LEFT + index * plankWidth;
@@ -39,19 +48,19 @@ function drawBackPanel(canvas: SkCanvas): void {
     fillRect(canvas, [x, 0, 4, HEIGHT], '#3A1A0680');
     fillRect(canvas, [x + 4, 0, 3, HEIGHT], '#FFE2B033');
   });
-  drawTimber(canvas, [FRAME_WIDTH, 0, SIDE_WIDTH, HEIGHT], '#74461F');
+  drawTimber(canvas, [FRAME_WIDTH, 0, SIDE_WIDTH, HEIGHT], SHADED_COLOR);
   drawTimber(canvas, [WIDTH - BACK_LEFT, 0, SIDE_WIDTH, HEIGHT], '#C48E55');
-  drawFade(canvas, [BACK_LEFT, 0, 240, HEIGHT], 'right', '#2A120499');
-  drawFade(canvas, [WIDTH - BACK_LEFT - 90, 0, 90, HEIGHT], 'left', '#2A120466');
+  drawFade(canvas, [BACK_LEFT, 0, 150, HEIGHT], 'right', '#2A120499');
+  drawFade(canvas, [WIDTH - BACK_LEFT - 50, 0, 50, HEIGHT], 'left', '#2A120466');
 }
 
 function drawCompartments(canvas: SkCanvas): void {
   const width = WIDTH - 2 * FRAME_WIDTH;
   let ceilingY = FRAME_WIDTH;
-  getBoards('wood').forEach(({ y }, index) => {
+  getBoardsInUnits('wood').forEach(({ y }, index) => {
     const frontY = y + 36;
     const depth = 90 + index * 30;
-    drawFade(canvas, [FRAME_WIDTH, ceilingY, width, 260], 'down', '#241003B8');
+    drawFade(canvas, [FRAME_WIDTH, ceilingY, width, 200], 'down', '#241003B8');
     drawTimberSurface(canvas, [FRAME_WIDTH, frontY - depth, width, depth], '#EDC188');
     drawBeam(canvas, [FRAME_WIDTH, frontY, width, BOARD_THICKNESS], FRAME_COLOR);
     ceilingY = frontY + BOARD_THICKNESS;
@@ -83,7 +92,7 @@ function drawFairyLights(canvas: SkCanvas): void {
     });
     for (const bulb of bulbs) {
       drawTransformed(canvas, bulb, () => {
-        drawGlow(canvas, [0, 28, 96], '#FFB84D66');
+        drawGlow(canvas, [0, 28, 80], '#FFB84D66');
         drawGlow(canvas, [0, 26, 34], '#FFE7A8CC');
         fillRect(canvas, [-6, -2, 12, 18], '#5A4424', 3);
         fillEllipse(canvas, [0, 26, 12, 14], '#FFFBE8');
@@ -135,7 +144,11 @@ function drawCapsuleMachine(canvas: SkCanvas): void {
   );
   fillCylinder(canvas, 'M-68 -162Q0 -146 68 -162L86 -6Q0 18 -86 -6Z', 86, '#DB4A3A');
   strokePath(canvas, 'M-68 -160Q0 -144 68 -160M-84 -8Q0 16 84 -8', '#E9D9BC', 8);
-  drawScrew(canvas, { x: 0, y: -104, scale: 2.1 });
+  drawTransformed(canvas, { x: 0, y: -104, degrees: -30 }, () => {
+    fillCylinder(canvas, toEllipsePath([0, 0, 30]), 30, '#C3CAD0');
+    fillRect(canvas, [-36, -3, 70, 16], '#2A120459', 8);
+    fillGradientRect(canvas, [-35, -8, 70, 16], 'down', ['#FFFFFF', '#C3CAD0'], 8);
+  });
   fillPath(canvas, 'M-24 -14V-36A24 24 0 0 1 24 -36V-14Z', '#4A1610');
 }
 
@@ -144,9 +157,7 @@ export function drawWoodenShelf(canvas: SkCanvas): void {
   drawCompartments(canvas);
   drawBooks(canvas, 1190);
   drawTransformed(canvas, { x: 1410, y: 1756 }, () => drawCapsuleMachine(canvas));
-  drawBeam(canvas, [0, 0, FRAME_WIDTH, HEIGHT], FRAME_COLOR);
-  drawBeam(canvas, [WIDTH - FRAME_WIDTH, 0, FRAME_WIDTH, HEIGHT], FRAME_COLOR);
-  drawBeam(canvas, [0, 0, WIDTH, FRAME_WIDTH], FRAME_COLOR);
+  drawFrame(canvas, FRAME_WIDTH, FRAME_COLOR);
   drawFairyLights(canvas);
   drawPottedPlant(canvas, { x: 1410, y: 604 }, '#F1E8D8');
   drawVine(canvas, { x: 1462, y: 486 }, 11);
