@@ -2,7 +2,7 @@ const SVG_NAMESPACE = 'http://www.w3.org/2000/svg';
 // getBBox ignores strokes, so the view box needs room for the outline.
 const OUTLINE_MARGIN = 2;
 
-function measureDrawing(drawing: string): DOMRect {
+export function measureDrawing(drawing: string): DOMRect {
   const svg = document.body.appendChild(document.createElementNS(SVG_NAMESPACE, 'svg'));
   svg.innerHTML = drawing;
   const { x, y, width, height } = svg.getBBox();

@@ -3,6 +3,7 @@ import type { Store } from '../../src/data/store';
 import { toCalendarDate } from '../../src/domain/dates';
 import type { Ledger } from './ledger';
 import { loadCollection } from './load-collection';
+import { createSampleShelves } from './sample-shelves';
 
 type SampleItem = [name: string, rarity: string | null, pullAgesInDays: number[]];
 
@@ -101,7 +102,7 @@ function createSampleLedger(now: Date): Ledger {
       }
     }
   }
-  return ledger;
+  return { ...ledger, ...createSampleShelves(now) };
 }
 
 /** Its dates are relative to today, so that Stats always opens on a month with pulls. */
