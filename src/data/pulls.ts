@@ -1,13 +1,16 @@
-import { desc, eq, getTableColumns, sql } from 'drizzle-orm';
+import { desc, eq, getTableColumns } from 'drizzle-orm';
 import { toSeriesPrice } from '../domain/money';
 import { type Db, type Page, requireFirstRow } from './database';
 import { mergeItem } from './item-merge';
 import { listItemPhotoPaths, replaceMainPhoto } from './item-photos';
 import { findOrInsertItem, getItemDetail, type ItemDetail, type ItemTarget } from './items';
+import { isNewPull } from './new-pull';
 import { items, pulls } from './schema';
 import { findOrInsertSeries } from './series';
 import type { Store } from './store';
 import { toNoteColumns } from './text-columns';
+
+export { isNewPull };
 
 export type Pull = typeof pulls.$inferSelect;
 
@@ -23,12 +26,6 @@ export interface PullValues extends Pick<Pull, 'date' | 'note'> {
   /** Null selects the series' price. */
   amount: number | null;
 }
-
-/** True when the `pulls` row in the enclosing query is its item's earliest pull. */
-export const isNewPull = sql`pulls.id = (
-  select earliest.id from pulls as earliest where earliest.item_id = pulls.item_id
-  order by earliest.date, earliest.created_at, earliest.id limit 1
-)`.mapWith(Boolean);
 
 export const NEWEST_PULL_FIRST = [desc(pulls.date), desc(pulls.createdAt), desc(pulls.id)];
 

@@ -96,8 +96,8 @@ export const items = sqliteTable(
   },
   (table) => [
     uniqueIndex('items_by_name').on(table.seriesId, table.nameKey),
-    index('items_by_creation').on(table.seriesId, table.createdAt),
-    index('items_by_search_key').on(table.seriesId, table.searchKey),
+    // `searchKey` lets a search reject an item without reading its row.
+    index('items_by_creation').on(table.seriesId, table.createdAt, table.searchKey),
     index('items_by_rarity').on(table.rarityId),
     index('items_by_photo').on(table.photoPath),
     check('items_name', hasLength(table.name, 0, limits.MAX_NAME_LENGTH)),
@@ -140,6 +140,36 @@ export const pulls = sqliteTable(
     check('pulls_note', hasLength(table.note, 0, limits.MAX_NOTE_LENGTH)),
   ],
 );
+
+/** Derived from `pulls` before every commit, for the Year and All periods of Stats. */
+export const monthlyTotals = sqliteTable(
+  'monthly_totals',
+  {
+    seriesId: text('series_id')
+      .notNull()
+      .references(() => series.id, { onDelete: 'cascade' }),
+    // The month, as YYYY-MM.
+    periodKey: text('period_key').notNull(),
+    pullCount: integer('pull_count').notNull(),
+    newCount: integer('new_count').notNull(),
+    spend: integer('spend').notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.seriesId, table.periodKey] }),
+    index('monthly_totals_by_month').on(
+      table.periodKey,
+      table.pullCount,
+      table.newCount,
+      table.spend,
+      table.seriesId,
+    ),
+  ],
+);
+
+/** Triggers list here the series whose `monthlyTotals` are out of date. Empty between transactions. */
+export const staleSeries = sqliteTable('stale_series', {
+  seriesId: text('series_id').primaryKey(),
+});
 
 /** An item's former main photos that none of its pulls refers to. */
 export const itemPhotos = sqliteTable(

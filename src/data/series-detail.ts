@@ -1,9 +1,10 @@
-import { eq, sql } from 'drizzle-orm';
+import { and, eq, not, sql } from 'drizzle-orm';
 import { isComplete } from '../domain/completion';
 import { type Db, requireFirstRow } from './database';
 import { type ItemSummary, listItemSummaries } from './items';
 import { listMissingKinds, type MissingKind } from './missing-kinds';
-import { items } from './schema';
+import { isNewPull } from './new-pull';
+import { items, pulls } from './schema';
 import { findSeriesByName, getSeries, type Series } from './series';
 
 export interface SeriesDetail extends Series {
@@ -13,13 +14,13 @@ export interface SeriesDetail extends Series {
   duplicateSpend: number;
 }
 
-async function getNewPullSpend(db: Db, seriesId: string): Promise<number> {
-  const spend = sql<number>`coalesce(sum((
-    select amount from pulls where pulls.item_id = items.id
-    order by pulls.date, pulls.created_at, pulls.id limit 1
-  )), 0)`;
-  return requireFirstRow(await db.select({ spend }).from(items).where(eq(items.seriesId, seriesId)))
-    .spend;
+async function getDuplicateSpend(db: Db, seriesId: string): Promise<number> {
+  const rows = await db
+    .select({ spend: sql<number>`coalesce(sum(${pulls.amount}), 0)` })
+    .from(items)
+    .innerJoin(pulls, eq(pulls.itemId, items.id))
+    .where(and(eq(items.seriesId, seriesId), not(isNewPull)));
+  return requireFirstRow(rows).spend;
 }
 
 export async function getSeriesDetail(db: Db, seriesId: string): Promise<SeriesDetail> {
@@ -28,7 +29,7 @@ export async function getSeriesDetail(db: Db, seriesId: string): Promise<SeriesD
     ...series,
     items: await listItemSummaries(db, eq(items.seriesId, seriesId)),
     missingKinds: isComplete(series) ? [] : await listMissingKinds(db, seriesId),
-    duplicateSpend: series.spend - (await getNewPullSpend(db, seriesId)),
+    duplicateSpend: await getDuplicateSpend(db, seriesId),
   };
 }
 

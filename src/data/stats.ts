@@ -1,14 +1,8 @@
-import { between, count, desc, eq, sql } from 'drizzle-orm';
-import {
-  type DateRange,
-  getDateRange,
-  listPeriods,
-  type Period,
-  PERIOD_KEY_LENGTHS,
-} from '../domain/periods';
+import { between, type SQL, sql } from 'drizzle-orm';
+import { getDateRange, getPeriod, listPeriods, type Period } from '../domain/periods';
 import type { Db } from './database';
-import { isNewPull } from './pulls';
-import { items, pulls, series } from './schema';
+import { aggregatePulls, type BucketUnit } from './monthly-totals';
+import { monthlyTotals, pulls } from './schema';
 
 const TOP_SERIES_COUNT = 5;
 
@@ -36,22 +30,40 @@ export interface Stats extends Totals {
   topSeries: TopSeries[];
 }
 
-const spend = sql<number>`sum(${pulls.amount})`;
+/** Returns a subquery of each series' totals per day, or per month, within `period`. */
+function selectSeriesTotals(db: Db, period: Period, unit: BucketUnit): SQL {
+  const { start, end } = getDateRange(period);
+  if (unit === 'day') return aggregatePulls(db, 'day', between(pulls.date, start, end));
+  const months = between(
+    monthlyTotals.periodKey,
+    getPeriod('month', start).key,
+    getPeriod('month', end).key,
+  );
+  return db.select().from(monthlyTotals).where(months).getSQL();
+}
+
+function getBucketUnit({ unit }: Period): BucketUnit {
+  return unit === 'year' || unit === 'all' ? 'month' : 'day';
+}
 
 async function listBuckets(db: Db, period: Period): Promise<StatsBucket[]> {
-  const range = getDateRange(period);
-  const unit = period.unit === 'year' || period.unit === 'all' ? 'month' : 'day';
-  const key = sql<string>`substr(${pulls.date}, 1, ${PERIOD_KEY_LENGTHS[unit]})`;
+  const unit = getBucketUnit(period);
+  const key = sql<string>`period_key`;
   const rows = await db
-    .select({ key, spend, pullCount: count(), newCount: sql<number>`sum(${isNewPull})` })
-    .from(pulls)
-    .where(between(pulls.date, range.start, range.end))
+    .select({
+      key,
+      spend: sql<number>`sum(spend)`,
+      pullCount: sql<number>`sum(pull_count)`,
+      newCount: sql<number>`sum(new_count)`,
+    })
+    .from(sql`(${selectSeriesTotals(db, period, unit)})`)
     .groupBy(key)
     .orderBy(key);
 
   const [firstRow, lastRow] = [rows[0], rows[rows.length - 1]];
   if (!firstRow || !lastRow) return [];
-  const chartRange = period.unit === 'all' ? { start: firstRow.key, end: lastRow.key } : range;
+  const chartRange =
+    period.unit === 'all' ? { start: firstRow.key, end: lastRow.key } : getDateRange(period);
   const rowsByKey = new Map(rows.map((row) => [row.key, row]));
   return listPeriods(unit, chartRange).map((bucketPeriod) => {
     const { spend = 0, pullCount = 0, newCount = 0 } = rowsByKey.get(bucketPeriod.key) ?? {};
@@ -65,15 +77,26 @@ async function listBuckets(db: Db, period: Period): Promise<StatsBucket[]> {
   });
 }
 
-function listTopSeries(db: Db, range: DateRange): Promise<TopSeries[]> {
+function listTopSeries(db: Db, period: Period): Promise<TopSeries[]> {
+  // The series table already holds the all-time totals.
+  const source =
+    period.unit === 'all'
+      ? sql`series`
+      : sql`(
+          select id, name, name_key, sum(totals.spend) as spend, sum(totals.pull_count) as pull_count
+          from (${selectSeriesTotals(db, period, getBucketUnit(period))}) as totals
+          cross join series on series.id = totals.series_id
+          group by id
+        )`;
   return db
-    .select({ id: series.id, name: series.name, spend, pullCount: count() })
-    .from(pulls)
-    .innerJoin(items, eq(items.id, pulls.itemId))
-    .innerJoin(series, eq(series.id, items.seriesId))
-    .where(between(pulls.date, range.start, range.end))
-    .groupBy(series.id)
-    .orderBy(desc(count()), desc(spend), series.nameKey)
+    .select({
+      id: sql<string>`id`,
+      name: sql<string>`name`,
+      spend: sql<number>`spend`,
+      pullCount: sql<number>`pull_count`,
+    })
+    .from(source)
+    .orderBy(sql`pull_count desc, spend desc, name_key`)
     .limit(TOP_SERIES_COUNT);
 }
 
@@ -88,6 +111,6 @@ export async function getStats(db: Db, period: Period): Promise<Stats> {
     newCount: sumBuckets('newCount'),
     duplicateCount: sumBuckets('duplicateCount'),
     buckets,
-    topSeries: await listTopSeries(db, getDateRange(period)),
+    topSeries: await listTopSeries(db, period),
   };
 }

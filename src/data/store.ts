@@ -1,6 +1,7 @@
 import type { Services } from '../services';
 import { createDatabase, type Database, type Db, type DbOperation } from './database';
 import { migrateDatabase } from './migrate';
+import { refreshMonthlyTotals } from './monthly-totals';
 import { releaseStagedPhotos, sweepPhotos } from './sweep';
 
 export type StoreServices = Pick<Services, 'openDatabase' | 'files' | 'images' | 'clock'>;
@@ -38,9 +39,11 @@ export async function openStore(services: StoreServices): Promise<Store> {
     sweep,
     read: database.run,
     async write(operation) {
-      const result = await database.runInTransaction((db) =>
-        operation(db, services.clock.getCurrentTime().toISOString()),
-      );
+      const result = await database.runInTransaction(async (db) => {
+        const value = await operation(db, services.clock.getCurrentTime().toISOString());
+        await refreshMonthlyTotals(db);
+        return value;
+      });
       listeners.forEach((listener) => listener());
       await sweep();
       return result;

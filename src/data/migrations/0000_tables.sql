@@ -40,8 +40,7 @@ CREATE TABLE `items` (
 );
 --> statement-breakpoint
 CREATE UNIQUE INDEX `items_by_name` ON `items` (`series_id`,`name_key`);--> statement-breakpoint
-CREATE INDEX `items_by_creation` ON `items` (`series_id`,`created_at`);--> statement-breakpoint
-CREATE INDEX `items_by_search_key` ON `items` (`series_id`,`search_key`);--> statement-breakpoint
+CREATE INDEX `items_by_creation` ON `items` (`series_id`,`created_at`,`search_key`);--> statement-breakpoint
 CREATE INDEX `items_by_rarity` ON `items` (`rarity_id`);--> statement-breakpoint
 CREATE INDEX `items_by_photo` ON `items` (`photo_path`);--> statement-breakpoint
 CREATE TABLE `missing_kinds` (
@@ -57,6 +56,17 @@ CREATE TABLE `missing_kinds` (
 );
 --> statement-breakpoint
 CREATE UNIQUE INDEX `missing_kinds_by_name` ON `missing_kinds` (`series_id`,`name_key`);--> statement-breakpoint
+CREATE TABLE `monthly_totals` (
+	`series_id` text NOT NULL,
+	`period_key` text NOT NULL,
+	`pull_count` integer NOT NULL,
+	`new_count` integer NOT NULL,
+	`spend` integer NOT NULL,
+	PRIMARY KEY(`series_id`, `period_key`),
+	FOREIGN KEY (`series_id`) REFERENCES `series`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `monthly_totals_by_month` ON `monthly_totals` (`period_key`,`pull_count`,`new_count`,`spend`,`series_id`);--> statement-breakpoint
 CREATE TABLE `placements` (
 	`id` text PRIMARY KEY NOT NULL,
 	`shelf_id` text NOT NULL,
@@ -150,6 +160,10 @@ CREATE TABLE `shelves` (
 );
 --> statement-breakpoint
 CREATE INDEX `shelves_by_background` ON `shelves` (`background_ref`);--> statement-breakpoint
+CREATE TABLE `stale_series` (
+	`series_id` text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `sweep_candidates` (
 	`photo_path` text PRIMARY KEY NOT NULL,
 	`state` text NOT NULL

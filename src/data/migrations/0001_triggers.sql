@@ -74,7 +74,7 @@ CREATE TRIGGER pulls_update_series_on_delete AFTER DELETE ON pulls BEGIN
   WHERE id = (SELECT series_id FROM items WHERE id = old.item_id);
 END;
 --> statement-breakpoint
-CREATE TRIGGER pulls_update_series_on_update AFTER UPDATE OF item_id, amount ON pulls BEGIN
+CREATE TRIGGER pulls_update_series_on_update AFTER UPDATE OF item_id, date, amount ON pulls BEGIN
   UPDATE series SET pull_count = pull_count - 1, spend = spend - old.amount
   WHERE id = (SELECT series_id FROM items WHERE id = old.item_id);
   UPDATE series SET
@@ -82,6 +82,11 @@ CREATE TRIGGER pulls_update_series_on_update AFTER UPDATE OF item_id, amount ON 
     spend = spend + new.amount,
     last_recorded_at = max(last_recorded_at, new.created_at)
   WHERE id = (SELECT series_id FROM items WHERE id = new.item_id);
+END;
+--> statement-breakpoint
+-- Every change to a series' pulls assigns pull_count above, even when the value stays the same.
+CREATE TRIGGER series_mark_stale_on_update AFTER UPDATE OF pull_count ON series BEGIN
+  INSERT INTO stale_series VALUES (new.id) ON CONFLICT DO NOTHING;
 END;
 --> statement-breakpoint
 -- An item never has more marked spares than duplicates. Kept marks are dropped before traded ones.
