@@ -72,7 +72,7 @@ test.describe('in Japanese', () => {
 
   test('the image card grows to fit names of 60 characters', async ({ app }) => {
     await app.loadLedger(LEDGER);
-    await app.pressButtons('ダブり');
+    await app.pressButtons('ダブり一覧');
     const shortCard = await shareCardImage(app, createSpareLedger(6));
     const longCard = await shareCardImage(
       app,

@@ -53,7 +53,7 @@ export const en = {
 };
 
 export const ja: typeof en = {
-  title: 'ダブり',
+  title: 'ダブり一覧',
   searchPlaceholder: 'アイテム名・シリーズ名',
   filters: { all: 'すべて', available: '交換可', kept: 'キープ', traded: '譲渡済み' },
   empty: {
