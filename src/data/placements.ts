@@ -3,7 +3,12 @@ import { nanoid } from 'nanoid';
 import { AppError } from '../domain/errors';
 import { MAX_PLACEMENTS_PER_SHELF } from '../domain/limits';
 import { clampPose, isSamePlacement, type Placement } from '../domain/placement';
-import { findFreeSlots, getBoards, getStandingPose } from '../domain/shelf-layout';
+import {
+  findFreeSlots,
+  getBoards,
+  getStandingPose,
+  type ShelfBackground,
+} from '../domain/shelf-layout';
 import { DEFAULT_SHAPE, type ToyShape } from '../domain/toy-shape';
 import type { Db } from './database';
 import type { Item } from './items';
@@ -12,6 +17,12 @@ import { getShelf, updateShelfRow } from './shelves';
 import type { Store } from './store';
 
 export type PlacedItem = Placement & Pick<Item, 'name' | 'unnamedNumber' | 'photoPath'>;
+
+/** Everything that determines a shelf's image. */
+export interface ShelfScene {
+  background: ShelfBackground;
+  placements: PlacedItem[];
+}
 
 function assertWithinLimit(placementCount: number): void {
   if (placementCount > MAX_PLACEMENTS_PER_SHELF) {
@@ -29,6 +40,11 @@ export function listPlacements(db: Db, shelfId: string): Promise<PlacedItem[]> {
     .innerJoin(items, eq(items.id, itemId))
     .where(eq(placements.shelfId, shelfId))
     .orderBy(z, id);
+}
+
+export async function getShelfScene(db: Db, shelfId: string): Promise<ShelfScene> {
+  const { background } = await getShelf(db, shelfId);
+  return { background, placements: await listPlacements(db, shelfId) };
 }
 
 /**

@@ -5,6 +5,7 @@ import { MAX_PLACEMENT_SCALE, MIN_PLACEMENT_SCALE } from './limits';
 
 /** Points and lengths on a shelf are in these units, whatever the size of the screen. */
 export const SHELF_SIZE: Size = { width: 1600, height: 2000 };
+export const SHELF_ASPECT_RATIO = SHELF_SIZE.width / SHELF_SIZE.height;
 /** The long edge of a toy at scale 1. */
 export const TOY_EDGE = SHELF_SIZE.width / 4;
 

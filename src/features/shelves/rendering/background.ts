@@ -1,0 +1,81 @@
+import { type SkCanvas, Skia, type SkImage } from '@shopify/react-native-skia';
+import { SHELF_SIZE } from '../../../domain/placement';
+import type { ShelfBackground } from '../../../domain/shelf-layout';
+import { PRESET_KEYS } from '../../../domain/shelf-presets';
+import { loadImage, loadThumbnail } from '../../../drawing/load-image';
+import type { PhotoServices } from '../../../photos/encoding';
+import type { Rect } from '../../../services';
+import { brandColors } from '../../../ui/theme';
+import { drawPreset } from '../presets/draw-preset';
+import { drawScaledImage, renderImage } from './raster';
+
+export const SHELF_RECT: Rect = { x: 0, y: 0, ...SHELF_SIZE };
+
+// 20 MB at four bytes a pixel.
+const MAX_CACHED_PIXELS = 5_000_000;
+
+/** Least recently used first. An evicted image may still be on screen, so it is not disposed. */
+const cachedImages = new Map<string, SkImage>();
+
+/** Renders an image `pixelWidth` pixels wide, through a canvas in shelf units. */
+export function renderShelfImage(
+  pixelWidth: number,
+  draw: (canvas: SkCanvas) => Promise<void>,
+): Promise<SkImage> {
+  const scale = pixelWidth / SHELF_SIZE.width;
+  return renderImage(
+    { width: pixelWidth, height: Math.floor(SHELF_SIZE.height * scale) },
+    (canvas) => {
+      canvas.scale(scale, scale);
+      return draw(canvas);
+    },
+  );
+}
+
+/** A photo is centred and cropped to the canvas. The default preset replaces a missing photo. */
+export async function drawBackground(
+  canvas: SkCanvas,
+  services: PhotoServices,
+  { kind, ref }: ShelfBackground,
+): Promise<void> {
+  if (kind === 'preset') return drawPreset(canvas, ref);
+  const image = (await loadImage(services, ref)) ?? (await loadThumbnail(services, ref));
+  if (!image) return drawPreset(canvas, PRESET_KEYS[0]);
+
+  const scale = Math.max(SHELF_SIZE.width / image.width(), SHELF_SIZE.height / image.height());
+  const width = image.width() * scale;
+  const height = image.height() * scale;
+  // The photo can have transparent pixels.
+  canvas.clear(Skia.Color(brandColors.cream));
+  drawScaledImage(canvas, image, {
+    x: (SHELF_SIZE.width - width) / 2,
+    y: (SHELF_SIZE.height - height) / 2,
+    width,
+    height,
+  });
+  image.dispose();
+}
+
+function evictImages(): void {
+  let pixelCount = 0;
+  for (const [key, image] of [...cachedImages].reverse()) {
+    pixelCount += image.width() * image.height();
+    if (pixelCount > MAX_CACHED_PIXELS) cachedImages.delete(key);
+  }
+}
+
+/** The image is shared through a cache, so the caller must not dispose it. */
+export async function loadBackgroundImage(
+  services: PhotoServices,
+  background: ShelfBackground,
+  pixelWidth: number,
+): Promise<SkImage> {
+  const key = `${background.ref}@${pixelWidth}`;
+  const image =
+    cachedImages.get(key) ??
+    (await renderShelfImage(pixelWidth, (canvas) => drawBackground(canvas, services, background)));
+  cachedImages.delete(key);
+  cachedImages.set(key, image);
+  evictImages();
+  return image;
+}

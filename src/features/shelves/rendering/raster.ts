@@ -1,0 +1,43 @@
+import {
+  FilterMode,
+  MipmapMode,
+  type SkCanvas,
+  Skia,
+  type SkImage,
+  type SkPaint,
+} from '@shopify/react-native-skia';
+import type { Rect, Size } from '../../../services';
+
+/** Renders on the CPU: a GPU texture would be blank on the thread that draws the screen. */
+export async function renderImage(
+  size: Size,
+  draw: (canvas: SkCanvas) => void | Promise<void>,
+): Promise<SkImage> {
+  const surface = Skia.Surface.Make(size.width, size.height);
+  if (!surface) throw new Error(`Cannot allocate a ${size.width} × ${size.height} surface`);
+  try {
+    await draw(surface.getCanvas());
+    return surface.makeImageSnapshot();
+  } finally {
+    surface.dispose();
+  }
+}
+
+/** It scales the canvas because on a phone `drawImageRect` ignores mipmaps, which causes aliasing. */
+export function drawScaledImage(
+  canvas: SkCanvas,
+  image: SkImage,
+  destination: Rect,
+  paint: SkPaint | null = null,
+): void {
+  canvas.save();
+  canvas.translate(destination.x, destination.y);
+  canvas.scale(destination.width / image.width(), destination.height / image.height());
+  canvas.drawImageOptions(image, 0, 0, FilterMode.Linear, MipmapMode.Linear, paint);
+  canvas.restore();
+}
+
+/** Returns the rectangle of `size` whose centre is the origin. */
+export function getCenteredRect({ width, height }: Size): Rect {
+  return { x: -width / 2, y: -height / 2, width, height };
+}
