@@ -64,7 +64,7 @@ test('unnamed rows that would pass the total are matched by photo', async ({ app
   await expect(app.getText('Are any of these the same toy?')).toBeVisible();
   await app.selectOption('Photo 2');
   await page.getByRole('dialog').getByRole('radio', { name: 'Photo 1' }).click();
-  await app.pressButtons('Photo 3 is the same toy as…');
+  await app.pressButtons('Is photo 3 a duplicate?');
   await app.selectOption('Toast');
   await expect(app.getText('Are any of these the same toy?')).toBeHidden();
   await app.saveForm();

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import {
   type CatalogueQuery,
   type ItemEntry,
@@ -15,6 +15,7 @@ import { EmptyState } from '../../ui/components/empty-state';
 import { Grid } from '../../ui/components/grid';
 import { ItemCard } from '../../ui/components/item-card';
 import { usePagedRead, useRead } from '../../ui/queries';
+import { FLOATING_BUTTON_CLEARANCE } from '../../ui/theme';
 import { CatalogueToolbar } from './catalogue-toolbar';
 import { SeriesCard } from './series-card';
 
@@ -43,18 +44,18 @@ export function CatalogueView(): ReactElement | null {
 
   return (
     <>
-      {isEmpty ? (
-        <EmptyState message={t('catalogue.empty')}>
-          <AppButton onPress={() => navigation.navigate('EditSeries', { seriesId: null })}>
-            {t('series.create')}
-          </AppButton>
-        </EmptyState>
-      ) : (
-        <CatalogueToolbar query={query} onChange={setQuery} />
-      )}
-      {!isEmpty && rows.length === 0 && (
-        <ScrollView keyboardDismissMode="on-drag">
-          <EmptyState message={t('catalogue.noMatches')} />
+      {!isEmpty && <CatalogueToolbar query={query} onChange={setQuery} />}
+      {rows.length === 0 && (
+        <ScrollView
+          keyboardDismissMode="on-drag"
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.emptyContent, isEmpty && styles.centered]}
+        >
+          <EmptyState message={isEmpty ? t('catalogue.empty') : t('catalogue.noMatches')}>
+            <AppButton onPress={() => navigation.navigate('EditSeries', { seriesId: null })}>
+              {t('series.create')}
+            </AppButton>
+          </EmptyState>
         </ScrollView>
       )}
       {rows.length > 0 && (
@@ -69,3 +70,9 @@ export function CatalogueView(): ReactElement | null {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  emptyContent: { paddingBottom: FLOATING_BUTTON_CLEARANCE },
+  // Not used for a search without matches, whose message must stay above the keyboard.
+  centered: { flexGrow: 1 },
+});

@@ -48,7 +48,7 @@ export function SearchField({ value, placeholder, onChangeText }: SearchFieldPro
 const styles = StyleSheet.create({
   container: { justifyContent: 'center' },
   outline: { borderRadius: radius.full },
-  text: { paddingLeft: MIN_TOUCH_TARGET, paddingRight: MIN_TOUCH_TARGET },
+  text: { paddingHorizontal: MIN_TOUCH_TARGET },
   icon: { position: 'absolute', left: spacing.md, pointerEvents: 'none' },
   clearButton: { position: 'absolute', right: 2 },
 });
