@@ -8,6 +8,8 @@ export async function openSqliteConnection(databaseName: string): Promise<SqlCon
   const database = await openDatabaseAsync(databaseName, {
     useNewConnection: Platform.OS === 'android',
   });
+  // The previous connection locks the file while it closes.
+  await database.execAsync('pragma busy_timeout = 5000');
   return {
     execute: (sql) => database.execAsync(sql),
     async query(sql, parameters) {

@@ -1,6 +1,8 @@
 import { Image } from 'expo-image';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { Platform } from 'react-native';
 import type { ImageEditor, ImageService, Services } from '../services';
+import { listResizeSteps } from './resize-steps';
 
 const SAVE_FORMATS = { jpg: SaveFormat.JPEG, png: SaveFormat.PNG };
 
@@ -11,10 +13,22 @@ async function openImage(uri: string): Promise<ImageEditor> {
     context.release();
     throw error;
   });
+  const originalSize = { width: original.width, height: original.height };
+  let currentSize = originalSize;
   return {
-    originalSize: { width: original.width, height: original.height },
-    rotate: (degrees) => context.rotate(degrees),
-    resize: (size) => context.resize(size),
+    originalSize,
+    rotate(degrees) {
+      context.rotate(degrees);
+      if (degrees % 180 !== 0) {
+        currentSize = { width: currentSize.height, height: currentSize.width };
+      }
+    },
+    resize(size) {
+      // Android scales bilinearly, which skips pixels and aliases below half size.
+      const steps = Platform.OS === 'android' ? listResizeSteps(currentSize, size) : [size];
+      for (const step of steps) context.resize(step);
+      currentSize = size;
+    },
     async encode(format, quality) {
       const image = await context.renderAsync();
       try {
