@@ -25,7 +25,10 @@ export function App({ services, onReady }: AppProps): ReactElement {
   const theme = useColorScheme() === 'dark' ? darkTheme : lightTheme;
   return (
     <ServicesContext value={services}>
-      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <SafeAreaProvider
+        initialMetrics={initialWindowMetrics}
+        style={{ backgroundColor: theme.colors.background }}
+      >
         <KeyboardProvider>
           <LanguageProvider>
             <PaperProvider theme={theme}>

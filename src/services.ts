@@ -37,7 +37,7 @@ export interface FileService {
   inspectFile(uri: string, headerLength: number): Promise<{ byteSize: number; header: Uint8Array }>;
   /** Returns a unique URI, even for a repeated `fileName`. */
   writeTemporaryFile(fileName: string, bytes: Uint8Array): Promise<string>;
-  /** Succeeds when `uri` does not exist. */
+  /** Does nothing when `uri` does not exist or is not a temporary file. */
   deleteTemporaryFile(uri: string): Promise<void>;
 }
 

@@ -1,10 +1,10 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { Dialog, Portal, Text } from 'react-native-paper';
 import { layout, spacing } from '../theme';
 import { AppButton } from './buttons';
+import { KeyboardSpacer } from './keyboard-spacer';
 
 export interface AppDialogProps extends PropsWithChildren {
   title: string;
@@ -21,36 +21,32 @@ export function AppDialog(props: AppDialogProps): ReactElement {
   const { t } = useTranslation();
   return (
     <Portal>
-      <KeyboardAvoidingView behavior="padding" automaticOffset style={layout.fill}>
-        <View style={layout.fill}>
-          <Dialog visible onDismiss={props.onCancel} style={styles.dialog}>
-            <View role="dialog" aria-label={props.title} style={layout.shrink}>
-              <ScrollView
-                keyboardShouldPersistTaps="handled"
-                contentContainerStyle={styles.content}
+      <View style={layout.fill}>
+        <Dialog visible onDismiss={props.onCancel} style={styles.dialog}>
+          <View role="dialog" aria-label={props.title} style={layout.shrink}>
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+              <Text role="heading" variant="titleLarge">
+                {props.title}
+              </Text>
+              {props.children}
+            </ScrollView>
+            <View style={[layout.wrappingRow, styles.actions]}>
+              <AppButton onPress={props.onCancel}>
+                {props.cancelLabel ?? t('common.cancel')}
+              </AppButton>
+              <AppButton
+                mode={props.isDestructive ? 'outlined' : 'contained-tonal'}
+                isDestructive={props.isDestructive}
+                disabled={props.isConfirmDisabled}
+                onPress={props.onConfirm}
               >
-                <Text role="heading" variant="titleLarge">
-                  {props.title}
-                </Text>
-                {props.children}
-              </ScrollView>
-              <View style={[layout.wrappingRow, styles.actions]}>
-                <AppButton onPress={props.onCancel}>
-                  {props.cancelLabel ?? t('common.cancel')}
-                </AppButton>
-                <AppButton
-                  mode={props.isDestructive ? 'outlined' : 'contained-tonal'}
-                  isDestructive={props.isDestructive}
-                  disabled={props.isConfirmDisabled}
-                  onPress={props.onConfirm}
-                >
-                  {props.confirmLabel}
-                </AppButton>
-              </View>
+                {props.confirmLabel}
+              </AppButton>
             </View>
-          </Dialog>
-        </View>
-      </KeyboardAvoidingView>
+          </View>
+        </Dialog>
+      </View>
+      <KeyboardSpacer />
     </Portal>
   );
 }

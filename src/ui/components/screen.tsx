@@ -3,13 +3,13 @@ import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { Portal, Text } from 'react-native-paper';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import { FeedbackOutlet } from '../feedback/feedback-outlet';
 import { FLOATING_BUTTON_CLEARANCE, layout, spacing, useAppTheme } from '../theme';
 import { AppIconButton } from './buttons';
 import { Capsule } from './capsule';
+import { KeyboardSpacer } from './keyboard-spacer';
 
 interface ScreenFrameProps extends PropsWithChildren {
   title: string;
@@ -39,7 +39,10 @@ function LeadingControl({ leading }: Pick<ScreenFrameProps, 'leading'>): ReactEl
   );
 }
 
-/** The frame of every route. A native modal needs its own gesture root, portal host and snackbar. */
+/**
+ * The frame of every route. A native modal needs its own gesture root, safe area, portal host and
+ * snackbar.
+ */
 export function Screen({
   title,
   leading,
@@ -52,14 +55,9 @@ export function Screen({
   const { colors } = useAppTheme();
   return (
     <GestureHandlerRootView style={[layout.fill, { backgroundColor: colors.background }]}>
-      <Portal.Host>
-        <SafeAreaView style={layout.fill}>
-          <KeyboardAvoidingView
-            behavior="padding"
-            automaticOffset
-            enabled={avoidsKeyboard}
-            style={layout.fill}
-          >
+      <SafeAreaProvider>
+        <Portal.Host>
+          <SafeAreaView style={layout.fill}>
             <View style={styles.header}>
               <LeadingControl leading={leading} />
               <Text
@@ -82,9 +80,10 @@ export function Screen({
             {footer && (
               <View style={[styles.footer, { borderColor: colors.outlineVariant }]}>{footer}</View>
             )}
-          </KeyboardAvoidingView>
-        </SafeAreaView>
-      </Portal.Host>
+            {avoidsKeyboard && <KeyboardSpacer />}
+          </SafeAreaView>
+        </Portal.Host>
+      </SafeAreaProvider>
     </GestureHandlerRootView>
   );
 }

@@ -1,11 +1,14 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { type FieldValues, FormProvider, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { AppButton } from '../components/buttons';
 import { Screen } from '../components/screen';
 import { layout } from '../theme';
 import type { FormLifecycle } from './use-form-lifecycle';
+
+// Room between the focused input and the keyboard for a row of suggestions and the footer.
+const KEYBOARD_CLEARANCE = 136;
 
 interface FormScreenProps<Input extends FieldValues, Output> extends PropsWithChildren {
   title: string;
@@ -47,9 +50,13 @@ export function FormScreen<Input extends FieldValues, Output>({
           </>
         }
       >
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={layout.content}>
+        <KeyboardAwareScrollView
+          bottomOffset={KEYBOARD_CLEARANCE}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={layout.content}
+        >
           {children}
-        </ScrollView>
+        </KeyboardAwareScrollView>
       </Screen>
     </FormProvider>
   );
