@@ -1,0 +1,43 @@
+import type { SkImage } from '@shopify/react-native-skia';
+import { deleteSourceFiles } from '../../data/staging';
+import type { Store } from '../../data/store';
+import { AppError } from '../../domain/errors';
+import { yieldToEventLoop } from '../../domain/tracing/sliced-task';
+import type { TracedToy } from '../../domain/tracing/traced-toys';
+import type { Rect, Size, Subject } from '../../services';
+import { getImageSize, renderCutout } from './render-cutout';
+
+function toFractions(region: Rect, { width, height }: Size): Rect {
+  return {
+    x: region.x / width,
+    y: region.y / height,
+    width: region.width / width,
+    height: region.height / height,
+  };
+}
+
+/** Writes each toy that is not wholly erased to a temporary PNG. A failure leaves no file behind. */
+export async function writeSubjects(
+  store: Store,
+  photo: SkImage,
+  toys: TracedToy[],
+): Promise<Subject[]> {
+  const subjects: Subject[] = [];
+  try {
+    for (const toy of toys) {
+      await yieldToEventLoop();
+      const cutout = renderCutout(photo, toy);
+      if (!cutout) continue;
+      subjects.push({
+        uri: await store.services.files.writeTemporaryFile('traced.png', cutout.png),
+        width: cutout.region.width,
+        height: cutout.region.height,
+        bounds: toFractions(cutout.region, getImageSize(photo)),
+      });
+    }
+    return subjects;
+  } catch (cause) {
+    await deleteSourceFiles(store, subjects);
+    throw new AppError('photoWriteFailed', { cause });
+  }
+}
