@@ -1,74 +1,58 @@
 import { limitLongEdge } from '../../src/domain/geometry';
-import type { Rect, Size } from '../../src/services';
-import {
-  blurPlane,
-  computeGradient,
-  downsampleImage,
-  getQuantile,
-  mapChannels,
-  type RgbaImage,
-} from './planes';
-import {
-  countBorderPixels,
-  createMask,
-  dilateMask,
-  erodeMask,
-  findRegions,
-  getRegionBounds,
-  invertMask,
-  type Region,
-} from './regions';
-
-export interface Cutout {
-  /** In pixels of the photo. */
-  bounds: Rect;
-  /** RGBA pixels that cover exactly `bounds`. */
-  pixels: Uint8ClampedArray<ArrayBuffer>;
-}
+import { extractContours } from '../../src/domain/tracing/contours';
+import { getPolygonArea, type Polygon, rasterizePolygons } from '../../src/domain/tracing/polygon';
+import type { RgbaImage } from '../../src/domain/tracing/raster';
+import { runSlicedTask, type SlicedTask } from '../../src/domain/tracing/sliced-task';
+import type { Point } from '../../src/services';
+import { findCandidates } from './candidates';
+import { selectComponents } from './masks';
+import { type Cutout, renderCutout } from './matte';
+import { getFrame, refineContours, transformContours } from './outline';
+import { resampleRegion } from './resample';
 
 const WORKING_LONG_EDGE = 512;
+/** As a fraction of the largest part's area. */
+const MIN_PART_AREA = 0.15;
 
-function renderCutout(photo: RgbaImage, region: Region, size: Size): Cutout {
-  const scale = photo.width / size.width;
-  const box = getRegionBounds(region, size);
-  const bounds = {
-    x: Math.floor(box.x * scale),
-    y: Math.floor(box.y * scale),
-    width: Math.floor(box.width * scale),
-    height: Math.floor(box.height * scale),
-  };
-  const mask = createMask([region], size);
-  const pixels = new Uint8ClampedArray(bounds.width * bounds.height * 4);
-  for (let index = 0; index < pixels.length / 4; index++) {
-    const x = bounds.x + (index % bounds.width);
-    const y = bounds.y + Math.floor(index / bounds.width);
-    const offset = (y * photo.width + x) * 4;
-    if (mask[Math.floor(y / scale) * size.width + Math.floor(x / scale)])
-      pixels.set(photo.data.subarray(offset, offset + 4), index * 4);
-  }
-  return { bounds, pixels };
+function containsPoint(polygon: Polygon, point: Point): boolean {
+  const translated = polygon.map(({ x, y }) => ({ x: x - point.x + 0.5, y: y - point.y + 0.5 }));
+  return rasterizePolygons([translated], { width: 1, height: 1 }).data[0] === 1;
 }
 
-/** Finds the objects that lie apart on a plain surface, largest first. */
-export function detectSubjects(photo: RgbaImage): Cutout[] {
-  const size = limitLongEdge(photo, WORKING_LONG_EDGE);
-  const colors = downsampleImage(photo, size);
-  const gradient = computeGradient(
-    mapChannels((channel) => blurPlane(colors[channel], size, 1)),
-    size,
+/** Groups each outer contour with its holes. Objects that only a shadow joined become separate groups. */
+function groupContours(contours: Polygon[]): Polygon[][] {
+  const minPartArea = MIN_PART_AREA * Math.max(...contours.map(getPolygonArea));
+  const groups: [outer: Polygon, ...holes: Polygon[]][] = [];
+  for (const contour of [...contours].sort((a, b) => getPolygonArea(b) - getPolygonArea(a))) {
+    const group = groups.find(([outer]) => containsPoint(outer, contour[0]!));
+    if (group) group.push(contour);
+    else if (getPolygonArea(contour) >= minPartArea) groups.push([contour]);
+  }
+  return groups;
+}
+
+function* findCutouts(photo: RgbaImage): SlicedTask<Cutout[]> {
+  const workingImage = resampleRegion(
+    photo,
+    getFrame(photo),
+    limitLongEdge(photo, WORKING_LONG_EDGE),
   );
-  const threshold = Math.max(4, 3 * getQuantile(gradient, 0.5));
-  const edges = dilateMask(
-    Uint8Array.from(gradient, (value) => Number(value > threshold)),
-    size,
-    2,
-  );
-  const surface = findRegions(invertMask(edges), size)
-    .sort((a, b) => countBorderPixels(b, size) - countBorderPixels(a, size))
-    .slice(0, 1);
-  const foreground = dilateMask(erodeMask(invertMask(createMask(surface, size)), size, 6), size, 2);
-  return findRegions(foreground, size)
-    .filter((region) => region.length > 200 && countBorderPixels(region, size) === 0)
-    .sort((a, b) => b.length - a.length)
-    .map((region) => renderCutout(photo, region, size));
+  const cutouts: Cutout[] = [];
+  for (const candidate of yield* findCandidates(workingImage)) {
+    const workingContours = yield* extractContours(selectComponents(workingImage, [candidate]));
+    const roughContours = transformContours(
+      workingContours,
+      getFrame(workingImage),
+      getFrame(photo),
+    );
+    for (const contours of groupContours(yield* refineContours(photo, roughContours))) {
+      cutouts.push(renderCutout(photo, contours));
+    }
+  }
+  return cutouts;
+}
+
+/** Cuts out the objects that lie apart on a plain surface. */
+export async function detectSubjects(photo: RgbaImage): Promise<Cutout[]> {
+  return (await runSlicedTask(findCutouts(photo))) ?? [];
 }

@@ -1,77 +1,107 @@
+import { clamp } from '../../src/domain/tracing/polygon';
+import type { RgbaImage } from '../../src/domain/tracing/raster';
 import type { Size } from '../../src/services';
 
-/** Four bytes per pixel, not premultiplied. */
-export interface RgbaImage extends Size {
-  data: Uint8Array | Uint8ClampedArray;
+/** One value per pixel, row by row. */
+export interface Plane extends Size {
+  data: Float32Array;
 }
-
-/** One value per pixel, in row-major order. */
-export type Plane = Float32Array;
 
 export type RgbPlanes = [red: Plane, green: Plane, blue: Plane];
 
-export function mapChannels(createPlane: (channel: 0 | 1 | 2) => Plane): RgbPlanes {
-  return [createPlane(0), createPlane(1), createPlane(2)];
+const MAX_QUANTILE_SAMPLES = 5000;
+/** Added before the logarithm, so that noise in dark pixels is not amplified. */
+const LOG_OFFSET = 24;
+const LOG_LEVELS = Float32Array.from({ length: 256 }, (_, level) => Math.log(level + LOG_OFFSET));
+
+export function createPlane({ width, height }: Size, getValue: (pixel: number) => number): Plane {
+  const data = new Float32Array(width * height);
+  for (let pixel = 0; pixel < data.length; pixel++) data[pixel] = getValue(pixel);
+  return { width, height, data };
 }
 
-/** Reduces `image` to `size`, which must not exceed it, by averaging. */
-export function downsampleImage(image: RgbaImage, { width, height }: Size): RgbPlanes {
-  return mapChannels((channel) => {
-    const sums = new Float32Array(width * height);
-    const counts = new Uint32Array(width * height);
-    for (let y = 0; y < image.height; y++) {
-      const rowStart = Math.floor(((y + 0.5) * height) / image.height) * width;
-      for (let x = 0; x < image.width; x++) {
-        const index = rowStart + Math.floor(((x + 0.5) * width) / image.width);
-        sums[index]! += image.data[(y * image.width + x) * 4 + channel]!;
-        counts[index]! += 1;
-      }
-    }
-    return sums.map((sum, index) => sum / counts[index]!);
-  });
+export function mapChannels(getPlane: (channel: 0 | 1 | 2) => Plane): RgbPlanes {
+  return [getPlane(0), getPlane(1), getPlane(2)];
+}
+
+/** In logarithms, a change of illumination adds about the same amount to every channel. */
+export function convertToLogPlanes(image: RgbaImage): RgbPlanes {
+  return mapChannels((channel) =>
+    createPlane(image, (pixel) => LOG_LEVELS[image.data[pixel * 4 + channel]!]!),
+  );
 }
 
 /** Applies a 3 × 3 binomial kernel `passCount` times. */
-export function blurPlane(plane: Plane, size: Size, passCount: number): Plane {
-  if (passCount === 0) return plane;
-  const { width, height } = size;
-  const rows = plane.map((value, index) => {
-    const x = index % width;
-    return (
-      (plane[x > 0 ? index - 1 : index]! + 2 * value + plane[x < width - 1 ? index + 1 : index]!) /
-      4
-    );
-  });
-  const lastRowStart = (height - 1) * width;
-  const blurred = rows.map(
-    (value, index) =>
-      (rows[index >= width ? index - width : index]! +
-        2 * value +
-        rows[index < lastRowStart ? index + width : index]!) /
-      4,
-  );
-  return blurPlane(blurred, size, passCount - 1);
-}
-
-/** Returns the root mean square of the channels' gradients, in levels per pixel. */
-export function computeGradient(planes: RgbPlanes, { width, height }: Size): Plane {
-  const gradient = new Float32Array(width * height);
-  for (let y = 0; y < height; y++) {
-    for (let x = 0; x < width; x++) {
-      const index = y * width + x;
-      let sum = 0;
-      for (const plane of planes) {
-        const dx = plane[x < width - 1 ? index + 1 : index]! - plane[x > 0 ? index - 1 : index]!;
-        const dy =
-          plane[y < height - 1 ? index + width : index]! - plane[y > 0 ? index - width : index]!;
-        sum += dx * dx + dy * dy;
+export function blurPlane({ width, height, data: source }: Plane, passCount: number): Plane {
+  const data = source.slice();
+  const rowSums = new Float32Array(data.length);
+  for (let pass = 0; pass < passCount; pass++) {
+    for (let y = 0; y < height; y++) {
+      for (let x = 0; x < width; x++) {
+        const pixel = y * width + x;
+        const left = data[x > 0 ? pixel - 1 : pixel]!;
+        const right = data[x < width - 1 ? pixel + 1 : pixel]!;
+        rowSums[pixel] = left + 2 * data[pixel]! + right;
       }
-      gradient[index] = Math.sqrt(sum / planes.length) / 2;
+    }
+    for (let pixel = 0; pixel < data.length; pixel++) {
+      const above = rowSums[pixel >= width ? pixel - width : pixel]!;
+      const below = rowSums[pixel + width < data.length ? pixel + width : pixel]!;
+      data[pixel] = (above + 2 * rowSums[pixel]! + below) / 16;
     }
   }
-  return gradient;
+  return { width, height, data };
 }
 
-export function getQuantile(values: ArrayLike<number>, fraction: number): number {
-  return Float32Array.from(values).sort()[Math.floor((values.length - 1) * fraction)] ?? 0;
+export function interpolate(start: number, end: number, fraction: number): number {
+  return start + (end - start) * fraction;
+}
+
+/** Interpolates bilinearly, so `plane` must be blurred before a reduction by more than half. */
+export function resizePlane({ width, height, data }: Plane, size: Size): Plane {
+  const resized = new Float32Array(size.width * size.height);
+  for (let y = 0; y < size.height; y++) {
+    const row = clamp(((y + 0.5) * height) / size.height - 0.5, 0, height - 1);
+    const top = Math.floor(row);
+    const bottom = Math.ceil(row);
+    for (let x = 0; x < size.width; x++) {
+      const column = clamp(((x + 0.5) * width) / size.width - 0.5, 0, width - 1);
+      const left = Math.floor(column);
+      const right = Math.ceil(column);
+      resized[y * size.width + x] = interpolate(
+        interpolate(data[top * width + left]!, data[top * width + right]!, column - left),
+        interpolate(data[bottom * width + left]!, data[bottom * width + right]!, column - left),
+        row - top,
+      );
+    }
+  }
+  return { width: size.width, height: size.height, data: resized };
+}
+
+/** Returns the root mean square of the channels' gradient magnitudes. */
+export function computeGradient(planes: RgbPlanes): Plane {
+  const { width, height } = planes[0];
+  const sums = new Float32Array(width * height);
+  for (const { data } of planes) {
+    for (let y = 0; y < height; y++) {
+      for (let x = 0; x < width; x++) {
+        const pixel = y * width + x;
+        const dx = data[x < width - 1 ? pixel + 1 : pixel]! - data[x > 0 ? pixel - 1 : pixel]!;
+        const dy =
+          data[y < height - 1 ? pixel + width : pixel]! - data[y > 0 ? pixel - width : pixel]!;
+        sums[pixel]! += (dx * dx + dy * dy) / 4;
+      }
+    }
+  }
+  return createPlane(planes[0], (pixel) => Math.sqrt(sums[pixel]! / planes.length));
+}
+
+/** Returns the quantile at `fraction` of the values at `pixels`, or 0 when `pixels` is empty. */
+export function getQuantile({ data }: Plane, pixels: ArrayLike<number>, fraction: number): number {
+  const sampleCount = Math.min(pixels.length, MAX_QUANTILE_SAMPLES);
+  const samples = Float32Array.from(
+    { length: sampleCount },
+    (_, index) => data[pixels[Math.floor((index * pixels.length) / sampleCount)]!]!,
+  );
+  return samples.sort()[Math.floor((sampleCount - 1) * fraction)] ?? 0;
 }

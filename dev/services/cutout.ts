@@ -1,5 +1,6 @@
+import type { RgbaImage } from '../../src/domain/tracing/raster';
 import type { CutoutService, Size, Subject } from '../../src/services';
-import type { Cutout } from '../cutout/detect-subjects';
+import type { Cutout } from '../cutout/matte';
 
 function createCanvasContext({ width, height }: Size): OffscreenCanvasRenderingContext2D {
   const context = new OffscreenCanvas(width, height).getContext('2d', { willReadFrequently: true });
@@ -7,12 +8,13 @@ function createCanvasContext({ width, height }: Size): OffscreenCanvasRenderingC
   return context;
 }
 
-async function decodePhoto(uri: string): Promise<ImageData> {
+async function decodePhoto(uri: string): Promise<RgbaImage> {
   const bitmap = await createImageBitmap(await (await fetch(uri)).blob());
   try {
     const context = createCanvasContext(bitmap);
     context.drawImage(bitmap, 0, 0);
-    return context.getImageData(0, 0, bitmap.width, bitmap.height);
+    const { width, height, data } = context.getImageData(0, 0, bitmap.width, bitmap.height);
+    return { width, height, data: new Uint8Array(data.buffer) };
   } finally {
     bitmap.close();
   }
@@ -44,7 +46,8 @@ export function createCutoutService(isSupported: boolean): CutoutService {
         import('../cutout/detect-subjects'),
         decodePhoto(uri),
       ]);
-      return Promise.all(detectSubjects(photo).map((cutout) => encodeSubject(cutout, photo)));
+      const cutouts = await detectSubjects(photo);
+      return Promise.all(cutouts.map((cutout) => encodeSubject(cutout, photo)));
     },
   };
 }

@@ -1,0 +1,91 @@
+import { limitLongEdge } from '../../src/domain/geometry';
+import { createColorScorer, fitColorModel } from '../../src/domain/tracing/color-model';
+import { extractContours } from '../../src/domain/tracing/contours';
+import { buildPixelGraph, cutPixelGraph } from '../../src/domain/tracing/pixel-graph';
+import {
+  expandRect,
+  getBounds,
+  type Polygon,
+  rasterizePolygons,
+} from '../../src/domain/tracing/polygon';
+import { listSelectedPixels, type Mask, type RgbaImage } from '../../src/domain/tracing/raster';
+import type { SlicedTask } from '../../src/domain/tracing/sliced-task';
+import type { Rect, Size } from '../../src/services';
+import { measureDistances, selectPixels } from './masks';
+import { resampleRegion } from './resample';
+
+const MAX_CROP_LONG_EDGE = 400;
+/** Blurs the borders of JPEG blocks, which the cut would otherwise follow through dark areas. */
+const DEBLOCKING_RADIUS = 1.5;
+/** As a fraction of the object's long edge. */
+const CROP_MARGIN = 0.2;
+/** As a fraction of the radius of the largest circle inside the object. */
+const BAND_RADIUS = 0.25;
+/** As a fraction of the band's radius. Shallower pixels may be shadow, so their colours are not learnt. */
+const MIN_SAMPLE_DEPTH = 0.4;
+const MIN_PART_RADIUS = 2;
+/** Per pixel of the band's radius, so that a small object keeps its corners. */
+const RELATIVE_SMOOTHNESS = 2.5;
+const MAX_SMOOTHNESS = 28;
+const ITERATION_COUNT = 3;
+
+export function getFrame({ width, height }: Size): Rect {
+  return { x: 0, y: 0, width, height };
+}
+
+/** Applies to `contours` the scaling and translation that maps `source` onto `target`. */
+export function transformContours(contours: Polygon[], source: Rect, target: Rect): Polygon[] {
+  return contours.map((contour) =>
+    contour.map(({ x, y }) => ({
+      x: target.x + ((x - source.x) * target.width) / source.width,
+      y: target.y + ((y - source.y) * target.height) / source.height,
+    })),
+  );
+}
+
+/** Relabels a band along the edge of `mask` by the colours on each side of it. */
+function* refineMask(image: RgbaImage, mask: Mask): SlicedTask<void> {
+  const inside = measureDistances(mask, 0).data;
+  const outside = measureDistances(mask, 1).data;
+  const bandRadius = BAND_RADIUS * inside.reduce((maximum, depth) => Math.max(maximum, depth), 1);
+  const getDepth = (pixel: number): number => (inside[pixel]! - outside[pixel]!) / bandRadius;
+  // A thin part lies wholly in the band, so its colour is learnt along its medial axis.
+  const isMedialAxis = (pixel: number): boolean =>
+    inside[pixel]! >= MIN_PART_RADIUS &&
+    [-1, 1, -mask.width, mask.width].every(
+      (offset) => inside[pixel]! >= (inside[pixel + offset] ?? 0),
+    );
+  const band = selectPixels(mask, (pixel) => Math.abs(getDepth(pixel)) <= 1);
+  const smoothness = Math.min(MAX_SMOOTHNESS, RELATIVE_SMOOTHNESS * bandRadius);
+  const graph = yield* buildPixelGraph(image, mask, listSelectedPixels(band), smoothness);
+  for (let iteration = 0; iteration < ITERATION_COUNT; iteration++) {
+    const foreground = selectPixels(
+      mask,
+      (pixel) =>
+        mask.data[pixel] === 1 && (getDepth(pixel) > MIN_SAMPLE_DEPTH || isMedialAxis(pixel)),
+    );
+    const background = selectPixels(mask, (pixel) => mask.data[pixel] === 0);
+    const colorModel = yield* fitColorModel(
+      image,
+      [...listSelectedPixels(foreground)],
+      [...listSelectedPixels(background)],
+    );
+    const scoreColor = createColorScorer(colorModel, image);
+    yield* cutPixelGraph(graph, mask, (pixel) => scoreColor(pixel) + getDepth(pixel));
+  }
+}
+
+/** Moves `roughContours` onto the object's edge. They and the result are in photo pixels. */
+export function* refineContours(photo: RgbaImage, roughContours: Polygon[]): SlicedTask<Polygon[]> {
+  const bounds = getBounds(roughContours.flat());
+  const region = expandRect(bounds, CROP_MARGIN * Math.max(bounds.width, bounds.height), photo);
+  const crop = resampleRegion(
+    photo,
+    region,
+    limitLongEdge(region, MAX_CROP_LONG_EDGE),
+    DEBLOCKING_RADIUS,
+  );
+  const mask = rasterizePolygons(transformContours(roughContours, region, getFrame(crop)), crop);
+  yield* refineMask(crop, mask);
+  return transformContours(yield* extractContours(mask), getFrame(crop), region);
+}
