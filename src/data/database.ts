@@ -20,6 +20,8 @@ export interface Page {
 export interface Database {
   run<Result>(operation: DbOperation<Result>): Promise<Result>;
   runInTransaction<Result>(operation: DbOperation<Result>): Promise<Result>;
+  /** Reads the whole file, and rejects with `databaseDamaged` unless it is intact. */
+  verifyIntegrity(): Promise<void>;
   close(): Promise<void>;
 }
 
@@ -36,7 +38,7 @@ export function createDatabase(connection: SqlConnection): Database {
 
   let damageError: AppError | undefined;
 
-  // The integrity check reads the whole file, so it runs only after a statement has failed.
+  // The integrity check reads the whole file, so here it runs only after a statement has failed.
   function enqueue<Result>(task: () => Promise<Result>): Promise<Result> {
     return runExclusively(async () => {
       if (damageError) throw damageError;
@@ -63,9 +65,16 @@ export function createDatabase(connection: SqlConnection): Database {
     }
   }
 
+  async function verifyIntegrity(): Promise<void> {
+    if (await isIntact(connection)) return;
+    damageError = new AppError('databaseDamaged');
+    throw damageError;
+  }
+
   return {
     run: (operation) => enqueue(() => operation(db)),
     runInTransaction: (operation) => enqueue(() => runTransaction(operation)),
+    verifyIntegrity: () => enqueue(verifyIntegrity),
     close: () => runExclusively(() => connection.close()),
   };
 }

@@ -37,10 +37,11 @@ export async function findDraft(db: Db): Promise<FormDraft | null> {
   return { id: draft.id, values: { ...draft.values, mode, rows }, photoPaths };
 }
 
+/** Keeps the values of a resumed draft, whose row already exists. */
 export function createDraft(store: Store, draft: FormDraft): Promise<void> {
   return store.database.runInTransaction(async (db) => {
     await db.delete(drafts).where(not(hasPhotos(db)));
-    await db.insert(drafts).values({ id: draft.id, values: draft.values });
+    await db.insert(drafts).values({ id: draft.id, values: draft.values }).onConflictDoNothing();
     await writeDraftPhotos(db, draft);
   });
 }

@@ -1,4 +1,4 @@
-import { and, eq, isNotNull } from 'drizzle-orm';
+import { and, eq, isNotNull, sql } from 'drizzle-orm';
 import type { Db } from './database';
 import { getItem, type Item } from './items';
 import { itemPhotos, items, pulls } from './schema';
@@ -6,7 +6,11 @@ import { itemPhotos, items, pulls } from './schema';
 /** Lists every photo of the item, its main photo first. */
 export async function listItemPhotoPaths(db: Db, itemId: string): Promise<string[]> {
   const item = await getItem(db, itemId);
-  const retained = await db.select().from(itemPhotos).where(eq(itemPhotos.itemId, itemId));
+  const retained = await db
+    .select()
+    .from(itemPhotos)
+    .where(eq(itemPhotos.itemId, itemId))
+    .orderBy(sql`rowid`);
   const recorded = await db
     .select({ photoPath: pulls.photoPath })
     .from(pulls)

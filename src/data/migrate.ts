@@ -25,6 +25,7 @@ export async function migrateDatabase(
   await database.run((db) => db.run(sql`pragma cache_size = -16000`));
 
   if (version < migrations.length) {
+    await database.verifyIntegrity();
     // With foreign keys on, a migration that rebuilds a table would cascade its DROP TABLE.
     await database.run((db) => db.run(sql`pragma foreign_keys = off`));
     await database.runInTransaction(async (db) => {

@@ -1,7 +1,7 @@
 import { count, sql } from 'drizzle-orm';
 import { type Db, requireFirstRow } from './database';
 import { insertDefaults } from './defaults';
-import { drafts, rarities, series, settings, shelves } from './schema';
+import { drafts, rarities, series, settings, shelves, sweepCandidates } from './schema';
 import type { Store } from './store';
 
 export interface CollectionTotals {
@@ -26,17 +26,23 @@ export async function getCollectionTotals(db: Db): Promise<CollectionTotals> {
   return requireFirstRow(rows);
 }
 
+/** Deleted rows stay readable in free pages and in the write-ahead log until this runs. */
+async function eraseDeletedRows(db: Db): Promise<void> {
+  await db.run(sql`vacuum`);
+  await db.run(sql`pragma wal_checkpoint(truncate)`);
+}
+
+/** Rejects only when nothing was deleted. */
 export async function deleteAllData(store: Store): Promise<void> {
   await store.write(async (db) => {
     // The remaining tables cascade from these.
     for (const table of [drafts, shelves, series, rarities, settings]) await db.delete(table);
+    await db.update(sweepCandidates).set({ state: 'released' });
     await insertDefaults(db);
   });
-  await store.services.files.deleteAllFiles();
-  await store.services.images.clearCaches();
-  // Deleted rows stay readable in free pages and in the write-ahead log until these run.
-  await store.database.run(async (db) => {
-    await db.run(sql`vacuum`);
-    await db.run(sql`pragma wal_checkpoint(truncate)`);
-  });
+  // If these fail, the next sweep deletes the photos, and temporary files expire.
+  const { files, images } = store.services;
+  await Promise.allSettled([files.deleteAllFiles(), images.clearCaches()]);
+  // Last, because on a full disk it needs the space that the photos occupied.
+  await store.database.run(eraseDeletedRows).catch(() => undefined);
 }

@@ -2,7 +2,7 @@ import type { Services } from '../services';
 import { createDatabase, type Database, type Db, type DbOperation } from './database';
 import { migrateDatabase } from './migrate';
 import { refreshMonthlyTotals } from './monthly-totals';
-import { releaseStagedPhotos, sweepPhotos } from './sweep';
+import { hasSweepCandidates, releaseStagedPhotos, sweepPhotos } from './sweep';
 
 export type StoreServices = Pick<Services, 'openDatabase' | 'files' | 'images' | 'clock'>;
 
@@ -24,7 +24,11 @@ export async function openStore(services: StoreServices): Promise<Store> {
   const database = createDatabase(await services.openDatabase());
   try {
     await migrateDatabase(database);
-    await database.run(releaseStagedPhotos);
+    // Only an interrupted process leaves candidates. Its clean-up must not touch a damaged database.
+    if (await database.run(hasSweepCandidates)) {
+      await database.verifyIntegrity();
+      await database.run(releaseStagedPhotos);
+    }
   } catch (error) {
     await database.close();
     throw error;

@@ -29,6 +29,10 @@ function listReleasedPhotos(db: Db): Promise<{ photoPath: string; isReferenced: 
     .limit(BATCH_SIZE);
 }
 
+export async function hasSweepCandidates(db: Db): Promise<boolean> {
+  return (await db.select().from(sweepCandidates).limit(1)).length > 0;
+}
+
 /** Call at start-up, when no form is open: photos staged by an earlier process have no owner. */
 export async function releaseStagedPhotos(db: Db): Promise<void> {
   await db
