@@ -6,19 +6,33 @@ import sharp from 'sharp';
 import type { StoreServices } from '../../src/data/store';
 import type { FileService, ImageService, SqlConnection } from '../../src/services';
 
+function prepareQuery(database, sql: string) {
+  const statement = database.prepare(sql);
+  if (statement.columns().length > 0) return (parameters) => statement.raw(true).all(parameters);
+  return (parameters) => {
+    statement.run(parameters);
+    return [];
+  };
+}
+
 export function openNodeConnection(path: string): SqlConnection {
   const database = new Database(path);
   // Matches expo-sqlite, where foreign keys are off until the app turns them on.
   database.exec('pragma foreign_keys = off');
+  const queriesBySql = new Map();
   return {
     execute: async (sql) => void database.exec(sql),
     async query(sql, parameters) {
-      const statement = database.prepare(sql);
-      if (statement.columns().length > 0) return statement.raw(true).all(parameters);
-      statement.run(parameters);
-      return [];
+      // Many pragmas take effect when they are prepared, so they cannot be reused.
+      if (sql.startsWith('pragma') || !queriesBySql.has(sql)) {
+        queriesBySql.set(sql, prepareQuery(database, sql));
+      }
+      return queriesBySql.get(sql)(parameters);
     },
-    close: async () => void database.close(),
+    async close() {
+      queriesBySql.clear();
+      database.close();
+    },
   };
 }
 

@@ -1,4 +1,3 @@
-import { sql } from 'drizzle-orm';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -10,6 +9,9 @@ import { stagePhoto } from '../../src/data/staging';
 import { openStore, type Store } from '../../src/data/store';
 import { createQuadrantImage } from './images';
 import { createNodeServices, listFiles } from './node-services';
+import { countRows, queryRows } from './tables';
+
+export { countRows, queryRows };
 
 export function createTemporaryDirectory() {
   const directory = mkdtempSync(join(tmpdir(), 'gacha-test-'));
@@ -58,15 +60,6 @@ export async function editItem(store: Store, itemId: string, changes) {
     mergeTargetId: null,
     ...changes,
   });
-}
-
-export function queryRows(store: Store, statement: string) {
-  return store.read((db) => db.values(sql.raw(statement)));
-}
-
-export async function countRows(store: Store, tableName: string) {
-  const [[rowCount]] = await queryRows(store, `select count(*) from ${tableName}`);
-  return rowCount;
 }
 
 export async function insertPlacement(store: Store, itemId: string) {
