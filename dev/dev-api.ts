@@ -1,5 +1,8 @@
 import { sql } from 'drizzle-orm';
 import type { Store } from '../src/data/store';
+import { encodePhoto } from '../src/photos/encoding';
+import { writePhotoFiles } from '../src/photos/files';
+import { createPhotoPath } from '../src/photos/paths';
 import type { SqlValue } from '../src/services';
 import type { Ledger } from './sample/ledger';
 import type { Faults } from './services/faults';
@@ -17,6 +20,8 @@ export interface DevApi {
   listFiles(): Promise<string[]>;
   getFileUri(path: string): string;
   deleteFile(path: string): Promise<void>;
+  /** Stores a photo without any screen or row: the benchmark's baseline. */
+  resizeAndWrite(uri: string): Promise<void>;
 }
 
 declare global {
@@ -42,5 +47,9 @@ export function createDevApi(store: Store, storageName: string, faults: Faults):
     listFiles: () => listStoredFiles(storageName),
     getFileUri: files.getUri,
     deleteFile: files.deleteFile,
+    async resizeAndWrite(uri) {
+      const encoded = await encodePhoto(store.services, { uri, width: 0, height: 0 });
+      await writePhotoFiles(files, createPhotoPath(encoded.format), encoded);
+    },
   };
 }

@@ -1,73 +1,12 @@
-import { test as baseTest, expect, type Page } from '@playwright/test';
+import { test as baseTest, expect } from '@playwright/test';
+import { AppDriver as BaseDriver } from '../../scripts/app-driver';
 import { createQuadrantImage } from './images';
 
-/** Drives the app through its accessible names. Covered screens are ignored. */
-export class AppDriver {
-  page: Page;
-
-  constructor(page: Page) {
-    this.page = page;
-  }
-
-  async openApp(path = '/') {
-    await this.page.goto(path);
-    await this.page.waitForFunction(() => window.dev);
-  }
-
-  loadLedger(ledger) {
-    return this.page.evaluate((collection) => window.dev.load(collection), ledger);
-  }
-
-  getButton(name: string | RegExp) {
-    return this.page.getByRole('button', { name, exact: true });
-  }
-
-  getField(name: string) {
-    return this.page.getByRole('textbox', { name, exact: true });
-  }
-
-  getText(text: string | RegExp) {
-    return this.page.getByText(text, { exact: true }).filter({ visible: true });
-  }
-
-  async pressButtons(...names: (string | RegExp)[]) {
-    for (const name of names) await this.getButton(name).click();
-  }
-
-  pressDialogButton(name: string) {
-    return this.page.getByRole('dialog').getByRole('button', { name, exact: true }).click();
-  }
-
-  selectOption(name: string) {
-    return this.page.getByRole('radio', { name, exact: true }).click();
-  }
-
-  async fillFields(valuesByLabel: Record<string, string>) {
-    for (const [label, value] of Object.entries(valuesByLabel))
-      await this.getField(label).fill(value);
-  }
-
-  /** Presses `buttonName` and answers the file chooser that it opens. */
-  async chooseImages(buttonName: string, images: Buffer[]) {
-    const fileChooser = this.page.waitForEvent('filechooser');
-    await this.pressButtons(buttonName);
-    const files = images.map((buffer, index) => ({
-      name: `photo-${index + 1}.jpg`,
-      mimeType: 'image/jpeg',
-      buffer,
-    }));
-    await (await fileChooser).setFiles(files);
-  }
-
+/** Adds test images, assertions and access to the stored data. */
+export class AppDriver extends BaseDriver {
   async openRecord(image?: Buffer, source = 'Camera') {
     await this.pressButtons('Add pull');
     await this.chooseImages(source, [image ?? (await createQuadrantImage().jpeg().toBuffer())]);
-  }
-
-  /** Presses Save and waits until the form has closed. */
-  async saveForm() {
-    await this.pressButtons('Save');
-    await expect(this.getButton('Save')).toBeHidden();
   }
 
   async recordPull(valuesByLabel: Record<string, string>, image?: Buffer) {

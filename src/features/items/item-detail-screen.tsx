@@ -69,6 +69,7 @@ export function ItemDetailScreen({
       }
     >
       <FlashList
+        testID="pull-list"
         data={pulls.rows}
         keyExtractor={(pull) => pull.id}
         renderItem={({ item: pull }) => <PullRow pull={pull} />}

@@ -9,7 +9,7 @@ export function EmptyState({
   children,
 }: PropsWithChildren<{ message: string }>): ReactElement {
   return (
-    <View style={[layout.center, styles.container]}>
+    <View testID="empty-state" style={[layout.center, styles.container]}>
       <View style={styles.artwork}>
         <Capsule size={56} color={brandColors.gold} tiltDegrees={-50} />
         <Capsule size={104} />
