@@ -1,7 +1,7 @@
 import { SHELF_SIZE, TOY_EDGE } from './placement';
 
 /** The space around a toy that its shadow covers, in shelf units. */
-export const SPRITE_MARGIN = 44;
+export const SHADOW_MARGIN = 44;
 export const SPRITE_BUDGET_BYTES = 36_000_000;
 
 // Few resolutions, so that a small change of scale does not render the sprite again.
@@ -10,7 +10,7 @@ const BYTES_PER_PIXEL = 4;
 
 /** Returns the most memory that a sprite can take when its toy is `resolution` pixels long. */
 export function getSpriteByteSize(resolution: number): number {
-  return Math.ceil(resolution * (1 + (2 * SPRITE_MARGIN) / TOY_EDGE)) ** 2 * BYTES_PER_PIXEL;
+  return Math.ceil(resolution * (1 + (2 * SHADOW_MARGIN) / TOY_EDGE)) ** 2 * BYTES_PER_PIXEL;
 }
 
 /** Returns the length in pixels of a toy of `scale` on a canvas `pixelWidth` pixels wide. */

@@ -1,13 +1,15 @@
 import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Menu } from 'react-native-paper';
 import { deleteShelf, renameShelf, type Shelf } from '../../data/shelves';
 import type { Point } from '../../services';
 import { AppIconButton } from '../../ui/components/buttons';
 import { useStore } from '../../ui/contexts';
 import { useFeedback } from '../../ui/feedback/feedback-provider';
 import { useAction } from '../../ui/hooks/use-action';
-import { PopupMenu } from './popup-menu';
+import { radius } from '../../ui/theme';
+import { MenuItems } from './menu-items';
 import { ShelfNameDialog } from './shelf-name-dialog';
 
 /** Opens a menu with Rename and Delete shelf. */
@@ -19,6 +21,10 @@ export function ShelfOptionsButton({ shelf }: { shelf: Shelf }): ReactElement {
   const anchorView = useRef<View>(null);
   const [menuAnchor, setMenuAnchor] = useState<Point | null>(null);
   const [isRenaming, setIsRenaming] = useState(false);
+
+  function closeMenu(): void {
+    setMenuAnchor(null);
+  }
 
   function openMenu(): void {
     anchorView.current?.measureInWindow((x, y, width) => setMenuAnchor({ x: x + width, y }));
@@ -53,7 +59,15 @@ export function ShelfOptionsButton({ shelf }: { shelf: Shelf }): ReactElement {
         onPress={openMenu}
       />
       {menuAnchor && (
-        <PopupMenu anchor={menuAnchor} items={menuItems} onClose={() => setMenuAnchor(null)} />
+        <Menu
+          visible
+          anchor={menuAnchor}
+          overlayAccessibilityLabel={t('common.cancel')}
+          contentStyle={{ borderRadius: radius.md }}
+          onDismiss={closeMenu}
+        >
+          <MenuItems items={menuItems} onClose={closeMenu} />
+        </Menu>
       )}
       {isRenaming && (
         <ShelfNameDialog

@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import type { PlacedItem } from '../../../data/placements';
 import type { ShelfBackground } from '../../../domain/shelf-layout';
 import { createLazySkiaComponent } from '../../../drawing/lazy-skia-component';
 import type { Point } from '../../../services';
@@ -8,9 +9,9 @@ import { AppIconButton } from '../../../ui/components/buttons';
 import { Caption } from '../../../ui/components/caption';
 import { useFormatter } from '../../../ui/hooks/use-formatter';
 import { layout, spacing } from '../../../ui/theme';
-import { PopupMenu } from '../popup-menu';
 import { ShelfViewport } from '../shelf-viewport';
 import { MENU_ACTIONS, PLACEMENT_ACTIONS } from './placement-actions';
+import { PlacementMenu } from './placement-menu';
 import type { PlacementEditor } from './use-placement-editor';
 
 const EditorCanvas = createLazySkiaComponent(
@@ -28,7 +29,8 @@ export function EditorBody({ background, editor }: EditorBodyProps): ReactElemen
   const { formatItemName } = useFormatter();
   const { placements, editPlacements } = editor;
   const [selectedId, setSelectedId] = useState<string | null>(null);
-  const [menuAnchor, setMenuAnchor] = useState<Point | null>(null);
+  // The menu belongs to one snapshot of the placements, so any edit closes it.
+  const [menu, setMenu] = useState<{ position: Point; placements: PlacedItem[] } | null>(null);
 
   const selected = placements.find((placement) => placement.id === selectedId);
   const hint = t(placements.length === 0 ? 'shelves.emptyEditor' : 'shelves.gestureHint');
@@ -44,14 +46,25 @@ export function EditorBody({ background, editor }: EditorBodyProps): ReactElemen
     <>
       <ShelfViewport>
         {(width) => (
-          <EditorCanvas
-            background={background}
-            placements={placements}
-            width={width}
-            editPlacements={editPlacements}
-            onSelectionChange={setSelectedId}
-            onLongPress={setMenuAnchor}
-          />
+          <>
+            <EditorCanvas
+              background={background}
+              placements={placements}
+              width={width}
+              editPlacements={editPlacements}
+              onSelectionChange={setSelectedId}
+              onMoveStart={() => setMenu(null)}
+              onLongPress={(position) => setMenu({ position, placements })}
+            />
+            {menu?.placements === placements && (
+              <PlacementMenu
+                position={menu.position}
+                canvasWidth={width}
+                items={menuItems}
+                onClose={() => setMenu(null)}
+              />
+            )}
+          </>
         )}
       </ShelfViewport>
       <View style={styles.editBar}>
@@ -79,9 +92,6 @@ export function EditorBody({ background, editor }: EditorBodyProps): ReactElemen
           <AppIconButton key={item.label} {...item} />
         ))}
       </View>
-      {menuAnchor && (
-        <PopupMenu anchor={menuAnchor} items={menuItems} onClose={() => setMenuAnchor(null)} />
-      )}
     </>
   );
 }

@@ -20,6 +20,7 @@ interface EditorCanvasProps extends ShelfScene {
   width: number;
   editPlacements: EditPlacements;
   onSelectionChange(id: string | null): void;
+  onMoveStart(): void;
   onLongPress(position: Point): void;
 }
 
@@ -29,6 +30,7 @@ export function EditorCanvas({
   width,
   editPlacements,
   onSelectionChange,
+  onMoveStart,
   onLongPress,
 }: EditorCanvasProps): ReactElement {
   const pointsPerUnit = width / SHELF_SIZE.width;
@@ -54,12 +56,23 @@ export function EditorCanvas({
     (id) => scheduleOnRN(onSelectionChange, id),
   );
 
+  // Saves a gesture that is still in progress when the screen closes.
+  useEffect(
+    () => () => {
+      const id = selectedId.get();
+      const pose = gesturePose.get();
+      if (id !== null && pose) editPlacements((rows) => setPose(rows, id, pose));
+    },
+    [selectedId, gesturePose, editPlacements],
+  );
+
   const gesture = useShelfGesture({
     placements: sharedPlacements,
     toys,
     selectedId,
     gesturePose,
     pointsPerUnit,
+    onMoveStart,
     onPoseChange: (id, pose) => editPlacements((rows) => setPose(rows, id, pose)),
     onLongPress,
   });

@@ -23,9 +23,11 @@ interface ShelfGestureOptions {
   /** The selected toy's pose while a gesture moves it; else null. */
   gesturePose: SharedValue<Pose | null>;
   pointsPerUnit: number;
+  /** Called when a toy starts to move, which it also can after a long press. */
+  onMoveStart(): void;
   /** Called when a gesture that moved a toy ends or is cancelled. */
   onPoseChange(id: string, pose: Pose): void;
-  /** `position` is in window coordinates. */
+  /** `position` is in points from the top left corner of the canvas. */
   onLongPress(position: Point): void;
 }
 
@@ -43,6 +45,7 @@ export function useShelfGesture({
   selectedId,
   gesturePose,
   pointsPerUnit,
+  onMoveStart,
   onPoseChange,
   onLongPress,
 }: ShelfGestureOptions): ComposedGesture {
@@ -119,7 +122,9 @@ export function useShelfGesture({
     .onTouchesMove(({ changedTouches }, manager) => {
       const wasActive = gesturePose.get() !== null;
       movePointers(changedTouches);
-      if (!wasActive && gesturePose.get()) manager.activate();
+      if (wasActive || !gesturePose.get()) return;
+      manager.activate();
+      scheduleOnRN(onMoveStart);
     })
     .onTouchesUp(({ changedTouches }, manager) => {
       setPointers(
@@ -135,11 +140,9 @@ export function useShelfGesture({
 
   const longPress = Gesture.LongPress()
     .maxDistance(TOUCH_SLOP)
-    .onStart(({ absoluteX, absoluteY }) => {
+    .onStart(({ x, y }) => {
       if (origin.get()?.target !== 'toy' || pointers.get().length > 1 || gesturePose.get()) return;
-      // Stops tracking the pointer, so the toy stays still behind the menu.
-      setPointers([]);
-      scheduleOnRN(onLongPress, { x: absoluteX, y: absoluteY });
+      scheduleOnRN(onLongPress, { x, y });
     });
 
   return Gesture.Simultaneous(manipulation, longPress);

@@ -1,12 +1,13 @@
-import { type SkCanvas, Skia, type SkImage, type SkPaint } from '@shopify/react-native-skia';
+import { type SkCanvas, Skia, type SkImage } from '@shopify/react-native-skia';
 import { getCenter, type Pose, TOY_EDGE } from '../../../domain/placement';
+import { SHADOW_MARGIN } from '../../../domain/sprite-budget';
 import { DEFAULT_SHAPE } from '../../../domain/toy-shape';
 import { drawCapsule } from '../../../drawing/capsule';
 import { loadImage, loadThumbnail } from '../../../drawing/load-image';
 import { fillRect } from '../../../drawing/shapes';
 import { type PhotoServices, THUMBNAIL_LONG_EDGE } from '../../../photos/encoding';
 import { isCutoutPath } from '../../../photos/paths';
-import type { Size } from '../../../services';
+import type { Rect, Size } from '../../../services';
 import { drawScaledImage, getCenteredRect } from './raster';
 
 /** A decoded photo. `image` is null when its files are missing. */
@@ -51,7 +52,11 @@ export function getToySize({ image, isCutout }: ToyPhoto): Size {
   return { width: image.width() * scale + border, height: image.height() * scale + border };
 }
 
-function drawShadow(drawSilhouette: (paint: SkPaint) => void): void {
+function getInsetRect({ width, height }: Size, inset: number): Rect {
+  return getCenteredRect({ width: width - 2 * inset, height: height - 2 * inset });
+}
+
+function drawShadow(canvas: SkCanvas, size: Size, drawSilhouette: () => void): void {
   const { offsetX, offsetY, sigma, color } = SHADOW;
   const filter = Skia.ImageFilter.MakeDropShadowOnly(
     offsetX,
@@ -62,22 +67,18 @@ function drawShadow(drawSilhouette: (paint: SkPaint) => void): void {
   );
   const paint = Skia.Paint();
   paint.setImageFilter(filter);
-  drawSilhouette(paint);
+  canvas.saveLayer(paint, getInsetRect(size, -SHADOW_MARGIN));
+  drawSilhouette();
+  canvas.restore();
   paint.dispose();
   filter.dispose();
 }
 
-function drawFramedPrint(canvas: SkCanvas, image: SkImage, size: Size): void {
-  const getInsetSize = (inset: number): Size => ({
-    width: size.width - 2 * inset,
-    height: size.height - 2 * inset,
-  });
-  drawShadow((paint) => canvas.drawRect(getCenteredRect(size), paint));
+function drawFrame(canvas: SkCanvas, size: Size): void {
   for (const { inset, color } of FRAME_LAYERS) {
-    const { x, y, width, height } = getCenteredRect(getInsetSize(inset));
+    const { x, y, width, height } = getInsetRect(size, inset);
     fillRect(canvas, [x, y, width, height], color, 3);
   }
-  drawScaledImage(canvas, image, getCenteredRect(getInsetSize(FRAME_WIDTH)));
 }
 
 /** Draws a toy at scale 1, centred on the origin. */
@@ -87,10 +88,12 @@ export function drawToy(canvas: SkCanvas, photo: ToyPhoto): void {
   if (!image) {
     drawCapsule(canvas, { x: 0, y: 0 }, TOY_EDGE / 2, PLACEHOLDER_COLOR);
   } else if (isCutout) {
-    drawShadow((paint) => drawScaledImage(canvas, image, getCenteredRect(size), paint));
+    drawShadow(canvas, size, () => drawScaledImage(canvas, image, getCenteredRect(size)));
     drawScaledImage(canvas, image, getCenteredRect(size));
   } else {
-    drawFramedPrint(canvas, image, size);
+    drawShadow(canvas, size, () => drawFrame(canvas, size));
+    drawFrame(canvas, size);
+    drawScaledImage(canvas, image, getInsetRect(size, FRAME_WIDTH));
   }
 }
 

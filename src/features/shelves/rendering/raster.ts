@@ -4,7 +4,6 @@ import {
   type SkCanvas,
   Skia,
   type SkImage,
-  type SkPaint,
 } from '@shopify/react-native-skia';
 import type { Rect, Size } from '../../../services';
 
@@ -24,16 +23,11 @@ export async function renderImage(
 }
 
 /** It scales the canvas because on a phone `drawImageRect` ignores mipmaps, which causes aliasing. */
-export function drawScaledImage(
-  canvas: SkCanvas,
-  image: SkImage,
-  destination: Rect,
-  paint: SkPaint | null = null,
-): void {
+export function drawScaledImage(canvas: SkCanvas, image: SkImage, destination: Rect): void {
   canvas.save();
   canvas.translate(destination.x, destination.y);
   canvas.scale(destination.width / image.width(), destination.height / image.height());
-  canvas.drawImageOptions(image, 0, 0, FilterMode.Linear, MipmapMode.Linear, paint);
+  canvas.drawImageOptions(image, 0, 0, FilterMode.Linear, MipmapMode.Linear);
   canvas.restore();
 }
 

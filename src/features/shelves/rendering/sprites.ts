@@ -7,7 +7,7 @@ import {
 } from '@shopify/react-native-skia';
 import type { PlacedItem } from '../../../data/placements';
 import { TOY_EDGE } from '../../../domain/placement';
-import { SPRITE_MARGIN } from '../../../domain/sprite-budget';
+import { SHADOW_MARGIN } from '../../../domain/sprite-budget';
 import { MASK_RESOLUTION, type ToyShape } from '../../../domain/toy-shape';
 import type { PhotoServices } from '../../../photos/encoding';
 import type { Rect } from '../../../services';
@@ -53,8 +53,8 @@ async function measureShape(photo: ToyPhoto): Promise<ToyShape> {
 async function renderSprite(photo: ToyPhoto, resolution: number): Promise<Sprite> {
   const shape = await measureShape(photo);
   const scale = resolution / TOY_EDGE;
-  const width = Math.ceil((shape.width + 2 * SPRITE_MARGIN) * scale);
-  const height = Math.ceil((shape.height + 2 * SPRITE_MARGIN) * scale);
+  const width = Math.ceil((shape.width + 2 * SHADOW_MARGIN) * scale);
+  const height = Math.ceil((shape.height + 2 * SHADOW_MARGIN) * scale);
   const image = await renderImage({ width, height }, (canvas) => {
     canvas.translate(width / 2, height / 2);
     canvas.scale(scale, scale);
