@@ -33,6 +33,8 @@ export function ShelfThumbnail({ scene, nominalWidth }: ShelfThumbnailProps): Re
       ? ({ signal }) =>
           enqueueRendering(async () => {
             const { renderThumbnail } = await importShelfImage(services);
+            // Yields to the event loop, so that input is handled between thumbnails.
+            await new Promise((resolve) => setTimeout(resolve));
             return signal.aborted ? null : renderThumbnail(services, scene, pixelWidth);
           })
       : skipToken,
