@@ -61,6 +61,11 @@ describe('traceLoop', () => {
   test.each([
     ['a toy of two colours', FIGURE, figureLoop],
     ['a toy in an anticlockwise loop', FIGURE, figureLoop.toReversed()],
+    [
+      'a toy of nearly the colour of the table',
+      '<circle cx="150" cy="150" r="70" fill="#e4dcd0"/>',
+      createRectLoop(60, 60, 240, 240),
+    ],
     ['a toy circled twice', FIGURE, [...figureLoop, ...figureLoop]],
     [
       'a toy with a hole',
@@ -77,6 +82,7 @@ describe('traceLoop', () => {
       '<circle cx="150" cy="150" r="160" fill="#25b"/>',
       createRectLoop(-10, -10, 310, 310),
     ],
+    ['a small toy in a loop round the whole photo', FIGURE, createRectLoop(0, 0, 299, 299)],
   ])('finds %s', async (_description, shapes, loop) => {
     expect(await measureTracedIou(shapes, loop)).toBeGreaterThan(0.96);
   });

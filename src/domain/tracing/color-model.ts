@@ -28,8 +28,8 @@ interface ColorModel {
 export type PixelScorer = (pixel: number) => number;
 
 const POWER_ITERATION_COUNT = 6;
-const COMPONENT_COUNT = 12;
-const MAX_SAMPLE_COUNT = 1500;
+const COMPONENT_COUNT = 16;
+const MAX_SAMPLE_COUNT = 2500;
 /** Added to each channel's variance, so that a cluster of one colour has an inverse covariance. */
 const NOISE_VARIANCE = 10;
 // The floors differ, so a colour that neither mixture explains counts as a small part of the toy.

@@ -4,8 +4,8 @@ import type { Mask } from './raster';
 import type { SlicedTask } from './sliced-task';
 
 const MIN_CONTOUR_AREA = 40;
-const SMOOTHING_WEIGHTS = [1, 2, 3, 4, 5, 4, 3, 2, 1].map((weight) => weight / 25);
-const SMOOTHING_RADIUS = 4;
+const SMOOTHING_WEIGHTS = [1, 2, 3, 4, 5, 6, 7, 6, 5, 4, 3, 2, 1].map((weight) => weight / 49);
+const SMOOTHING_RADIUS = (SMOOTHING_WEIGHTS.length - 1) / 2;
 
 function isSelected({ width, height, data }: Mask, x: number, y: number): boolean {
   return x >= 0 && y >= 0 && x < width && y < height && data[y * width + x] === 1;

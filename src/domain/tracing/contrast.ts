@@ -1,5 +1,5 @@
 /** A change of brightness counts less than a change of hue, because a shadow changes brightness. */
-const BRIGHTNESS_DISCOUNT = 0.75;
+const BRIGHTNESS_DISCOUNT = 0.85;
 /** Limits how much more a difference counts between dark pixels than between light ones. */
 const DARK_LEVEL = 64;
 const MID_LEVEL = 128;

@@ -5,7 +5,7 @@ import type { SlicedTask } from './sliced-task';
 
 // Both are fractions of the loop's radius. The gap is between the loop and the toy.
 const TYPICAL_GAP = 0.17;
-const FRAME_DEPTH = 0.15;
+const FRAME_DEPTH = 0.17;
 const CORNER_DEPTH_SLOPE = 0.25;
 
 /** The geodesic distance at the toy's edge, as a fraction of the distance deep inside the loop. */
@@ -13,14 +13,16 @@ const EDGE_DISTANCE_RATIO = 0.15;
 /** High, because most of a very loose loop is background. */
 const TOY_DISTANCE_QUANTILE = 0.9;
 /** Geodesic distances this small are noise, and score nearly 0. */
-const NOISE_DISTANCE = 5;
+const NOISE_DISTANCE = 10;
+/** A smaller step between neighbouring pixels is uneven light, not an edge. */
+const MIN_TEXTURE = 2;
 const GEODESIC_PASS_COUNT = 2;
 const UNREACHED = 1e6;
 
 // All four are log odds.
 const LOOP_LINE_PENALTY = 5;
 const MAX_DEPTH_SCORE = 2;
-const NO_EDGE_PENALTY = 2;
+const NO_EDGE_PENALTY = 3;
 const MAX_EDGE_SCORE = 0.75;
 
 /** The cost of entering each pixel from its left neighbour and from the one above it. */
@@ -89,10 +91,8 @@ function* measureStepCosts({ width, height, data }: RgbaImage): SlicedTask<StepC
 function* measureGeodesicDistances(image: RgbaImage, seeds: number[]): SlicedTask<Float32Array> {
   const { width, height } = image;
   const { horizontal, vertical } = yield* measureStepCosts(image);
-  const texture = getQuantile(
-    seeds.map((pixel) => (horizontal[pixel]! + vertical[pixel]!) / 2),
-    0.5,
-  );
+  const seedContrasts = seeds.map((pixel) => (horizontal[pixel]! + vertical[pixel]!) / 2);
+  const texture = Math.max(MIN_TEXTURE, getQuantile(seedContrasts, 0.5));
   const distances = new Float32Array(width * height).fill(UNREACHED);
   for (const pixel of seeds) distances[pixel] = 0;
 

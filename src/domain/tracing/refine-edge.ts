@@ -3,7 +3,7 @@ import { buildPixelGraph, cutPixelGraph } from './pixel-graph';
 import { createMask, listSelectedPixels, type Mask, type RgbaImage } from './raster';
 import type { SlicedTask } from './sliced-task';
 
-const SMOOTHNESS = 40;
+const SMOOTHNESS = 30;
 
 /** Selects the pixels on both sides of the mask's edge. */
 function selectEdgeBand({ width, height, data }: Mask): Mask {

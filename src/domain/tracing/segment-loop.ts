@@ -10,7 +10,10 @@ import {
 } from './raster';
 import type { SlicedTask } from './sliced-task';
 
-const CUT_COUNT = 4;
+/** Leans to the background, so that the toy's mixture does not learn the gaps between its limbs. */
+const FIRST_CUT_BIAS = -1.5;
+const UNBIASED_CUT_COUNT = 3;
+const MIN_SURVIVING_SEED_FRACTION = 0.25;
 const SMOOTHNESS = 30;
 /** A pixel with a higher prior never teaches the background's colours, so a missed part can return. */
 const MAX_BACKGROUND_PRIOR = -1.5;
@@ -61,11 +64,20 @@ export function* segmentLoop(image: RgbaImage, loopMask: Mask): SlicedTask<Mask>
   const loopPixels = listSelectedPixels(loopMask);
   const prior = yield* computeLoopPrior(image, loopMask, loopPixels);
   const mask = yield* selectSeedPixels(image, loopPixels, prior);
+  const seedPixels = listSelectedPixels(mask);
   const graph = yield* buildPixelGraph(image, mask, loopPixels, SMOOTHNESS);
-  for (let cutIndex = 0; cutIndex < CUT_COUNT; cutIndex++) {
+
+  function* learnAndCut(bias: number): SlicedTask<void> {
     const scoreColor = yield* learnColors(image, mask, prior);
-    yield* cutPixelGraph(graph, mask, (pixel) => scoreColor(pixel) + prior[pixel]!);
+    yield* cutPixelGraph(graph, mask, (pixel) => scoreColor(pixel) + prior[pixel]! + bias);
   }
+
+  yield* learnAndCut(FIRST_CUT_BIAS);
+  // The bias can remove most of a toy that resembles its background.
+  if (listSelectedPixels(mask).length < MIN_SURVIVING_SEED_FRACTION * seedPixels.length) {
+    for (const pixel of seedPixels) mask.data[pixel] = 1;
+  }
+  for (let count = 0; count < UNBIASED_CUT_COUNT; count++) yield* learnAndCut(0);
   removeSmallComponents(mask);
   return mask;
 }

@@ -30,6 +30,8 @@ interface ToySilhouettesProps extends Size, PropsWithChildren {
 // Mid greys, on which both white and black toys show.
 const CHECKER_COLORS = ['#C9C4BF', '#B3ADA8'] as const;
 const CHECKERS_PER_LONG_EDGE = 28;
+/** In photo pixels. Hides the fringe that the saved cut-out recolours. */
+const FRINGE_INSET = 1;
 const DIMMING_COLOR = 'rgba(20, 16, 14, 0.55)';
 
 function Checkerboard({ width, height }: Size): ReactElement {
@@ -61,7 +63,7 @@ function ToySilhouettes({
       createPicture(
         (canvas) => {
           for (const toy of toys) {
-            const bounds = getToyBounds(toy, { width, height }, outset);
+            const bounds = getToyBounds(toy, { width, height }, Math.max(0, outset));
             canvas.saveLayer(undefined, bounds);
             drawToyMask(canvas, toy, outset);
             canvas.restore();
@@ -103,7 +105,7 @@ export function PhotoLayers({
           </ToySilhouettes>
         </>
       )}
-      <ToySilhouettes toys={toys} outset={0} {...size}>
+      <ToySilhouettes toys={toys} outset={-FRINGE_INSET} {...size}>
         {image}
       </ToySilhouettes>
     </Group>

@@ -37,7 +37,10 @@ export function TraceEditor({
   const [settings, setSettings] = useState(DEFAULT_TOOL_SETTINGS);
 
   async function submitToys(): Promise<void> {
-    const tracedSubjects = await writeSubjects(store, photo, await tracing.waitForToys());
+    const toys = await tracing.waitForToys();
+    // A pending loop found nothing, and has shown its own notice.
+    if (toys.length === 0) return;
+    const tracedSubjects = await writeSubjects(store, photo, toys);
     const [firstSubject] = tracedSubjects;
     if (!firstSubject) {
       showNotice(t('trace.nothingLeft'));

@@ -15,6 +15,7 @@ interface TraceHintProps {
 
 /** Fits two lines, so that the photo does not move when the hint changes. */
 const MIN_HEIGHT = 48;
+const MAX_FONT_SCALE = 1.3;
 
 export function TraceHint({ tool, tracing, allowsSeveralToys }: TraceHintProps): ReactElement {
   const { t } = useTranslation();
@@ -29,11 +30,17 @@ export function TraceHint({ tool, tracing, allowsSeveralToys }: TraceHintProps):
   }
 
   return (
-    <View style={[layout.row, styles.container, { minHeight: MIN_HEIGHT * fontScale }]}>
+    <View
+      style={[
+        layout.row,
+        styles.container,
+        { minHeight: MIN_HEIGHT * Math.min(fontScale, MAX_FONT_SCALE) },
+      ]}
+    >
       {isFinding && <ActivityIndicator size={16} aria-label={t('trace.finding')} />}
       <Caption
         aria-live="polite"
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         style={[layout.shrink, layout.centerText]}
       >
         {getHint()}

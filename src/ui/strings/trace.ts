@@ -1,7 +1,7 @@
 export const en = {
   tools: { loop: 'Loop', keep: 'Keep', erase: 'Erase', move: 'Move' },
   hints: {
-    loop: 'Draw a loose loop round one toy, without touching it.',
+    loop: 'Draw a loop just outside one toy.',
     keep: 'Brush over the parts to bring back.',
     erase: 'Brush over the parts to remove.',
     move: 'Zoom in, then drag. Two fingers do both with any tool.',
@@ -28,16 +28,16 @@ export const en = {
 export const ja: typeof en = {
   tools: { loop: '囲む', keep: '残す', erase: '消す', move: '移動' },
   hints: {
-    loop: 'おもちゃの少し外側を、指でぐるっと囲んでください。',
+    loop: 'おもちゃの少し外側を囲んでください。',
     keep: '残したい部分をなぞってください。',
     erase: '消したい部分をなぞってください。',
     move: '拡大してドラッグ。2本指なら、いつでも拡大・移動できます。',
   },
   loading: '写真を開いています',
   finding: '輪郭を探しています…',
-  traced: '切り抜きました！「残す」「消す」で調整できます。',
-  tracedCount_one: '{{count}}個切り抜きました。調整するか、次のおもちゃを囲んでください。',
-  tracedCount_other: '{{count}}個切り抜きました。調整するか、次のおもちゃを囲んでください。',
+  traced: '切り抜きました！\n「残す」「消す」で調整できます。',
+  tracedCount_one: '{{count}}個切り抜きました。\n続けて次のおもちゃも囲めます。',
+  tracedCount_other: '{{count}}個切り抜きました。\n続けて次のおもちゃも囲めます。',
   canvas: '切り抜く写真',
   brushSize: 'ブラシの太さ：{{size}}',
   brushSizes: { small: '細い', medium: 'ふつう', large: '太い' },
