@@ -1,10 +1,9 @@
 import { describe, expect, test } from 'vitest';
 import { deleteItem } from '../../src/data/items';
+import { saveMissingKind } from '../../src/data/missing-kinds';
 import { deletePull, movePull } from '../../src/data/pulls';
-import { missingKinds } from '../../src/data/schema';
 import { deleteSeries } from '../../src/data/series';
 import { getStats } from '../../src/data/stats';
-import { toNameColumns } from '../../src/data/text-columns';
 import {
   getSpareTotals,
   listDuplicateItems,
@@ -165,14 +164,8 @@ describe('the wishlist', () => {
   async function createWishlist(totalKinds = 3) {
     const store = await openTestStore();
     const { series, items } = await recordNames(store, ['Toast'], { totalKinds });
-    const rows = ['Bagel', 'Scone'].map((name) => ({
-      id: name,
-      seriesId: series.id,
-      ...toNameColumns(name),
-      isOnWishlist: name === 'Bagel',
-      createdAt: series.createdAt,
-    }));
-    await store.write((db) => db.insert(missingKinds).values(rows));
+    await saveMissingKind(store, null, { seriesId: series.id, name: 'Bagel', isOnWishlist: true });
+    await saveMissingKind(store, null, { seriesId: series.id, name: 'Scone', isOnWishlist: false });
     async function readWishlist() {
       const kinds = await store.read((db) => listWishlistKinds(db, '', FIRST_PAGE));
       return kinds.map((kind) => kind.name);

@@ -10,6 +10,8 @@ import { Photo } from '../../ui/components/photo';
 import { useFormatter } from '../../ui/hooks/use-formatter';
 import { layout, radius, spacing, useAppTheme } from '../../ui/theme';
 
+const PHOTO_SIZE = 64;
+
 export const JournalRow = memo(function JournalRow({
   entry,
 }: {
@@ -19,35 +21,47 @@ export const JournalRow = memo(function JournalRow({
   const { colors } = useAppTheme();
   const { formatItemName, formatMoney } = useFormatter();
   return (
-    <ListRow onPress={() => navigation.navigate('ItemDetail', { itemId: entry.itemId })}>
-      <View style={[layout.fill, layout.stack]}>
-        <View style={layout.row}>
-          <Photo photoPath={entry.photoPath} style={styles.photo} />
-          <View style={layout.fill}>
-            <Text variant="titleSmall" numberOfLines={2}>
-              {formatItemName(entry.item)}
-            </Text>
-            <Caption variant="bodySmall" numberOfLines={1}>
-              {entry.seriesName}
-            </Caption>
-          </View>
-          <View style={styles.amount}>
-            <Text variant="titleSmall">{formatMoney(entry.amount)}</Text>
-            {entry.isNew && <NewPullBadge />}
-          </View>
+    <>
+      <ListRow onPress={() => navigation.navigate('ItemDetail', { itemId: entry.itemId })}>
+        <Photo photoPath={entry.photoPath} style={styles.photo} />
+        <View style={layout.fill}>
+          <Text variant="titleSmall" numberOfLines={2}>
+            {formatItemName(entry.item)}
+          </Text>
+          <Caption variant="bodySmall" numberOfLines={1}>
+            {entry.seriesName}
+          </Caption>
         </View>
-        {entry.note !== '' && (
-          <View style={[styles.note, { backgroundColor: colors.background }]}>
-            <Caption>{entry.note}</Caption>
-          </View>
-        )}
-      </View>
-    </ListRow>
+        <View style={styles.amount}>
+          <Text variant="titleSmall">{formatMoney(entry.amount)}</Text>
+          {entry.isNew && <NewPullBadge />}
+        </View>
+      </ListRow>
+      {entry.note !== '' && (
+        <View style={[styles.note, { backgroundColor: colors.surfaceVariant }]}>
+          <Caption>{entry.note}</Caption>
+        </View>
+      )}
+    </>
   );
 });
 
 const styles = StyleSheet.create({
-  photo: { width: 64, height: 64, marginRight: spacing.xs, borderRadius: radius.md },
+  photo: {
+    width: PHOTO_SIZE,
+    height: PHOTO_SIZE,
+    marginRight: spacing.xs,
+    borderRadius: radius.md,
+  },
   amount: { alignItems: 'flex-end', gap: spacing.xs },
-  note: { padding: spacing.sm, borderRadius: radius.md },
+  // Indented to the text column, with a square corner that points to the note's pull.
+  note: {
+    alignSelf: 'flex-start',
+    marginLeft: PHOTO_SIZE + spacing.xs + spacing.sm,
+    marginBottom: spacing.sm,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xs,
+    borderRadius: radius.md,
+    borderTopLeftRadius: 0,
+  },
 });

@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { type DuplicateItem, markSpare, type SpareMark, unmarkSpare } from '../../data/trades';
 import { formatInteger } from '../../domain/money';
-import { PullCountBadge } from '../../ui/components/badges';
 import { AppButton, AppIconButton } from '../../ui/components/buttons';
 import { useStore } from '../../ui/contexts';
 import { useFeedback } from '../../ui/feedback/feedback-provider';
@@ -69,7 +68,6 @@ export const DuplicateRow = memo(function DuplicateRow({
         onToggle={() => onExpand(isExpanded ? null : item.id)}
       >
         <SpareSummary item={item} />
-        <PullCountBadge pullCount={item.pullCount} />
       </ToggleRow>
       {isExpanded && (
         <View style={[styles.controls, { backgroundColor: colors.background }]}>

@@ -26,6 +26,11 @@ export function DuplicatesScreen({ navigation }: ScreenProps<'Duplicates'>): Rea
   const totals = useRead(['spareTotals'], getSpareTotals);
   const segments = FILTERS.map((value) => ({ value, label: t(`trades.filters.${value}`) }));
 
+  function changeFilter(nextFilter: SpareFilter): void {
+    setFilter(nextFilter);
+    setExpandedItemId(null);
+  }
+
   return (
     <Screen
       title={t('trades.title')}
@@ -44,7 +49,7 @@ export function DuplicatesScreen({ navigation }: ScreenProps<'Duplicates'>): Rea
       }
     >
       <View style={styles.controls}>
-        <SegmentedControl segments={segments} value={filter} onChange={setFilter} />
+        <SegmentedControl segments={segments} value={filter} onChange={changeFilter} />
         <SearchField
           value={searchText}
           placeholder={t('trades.searchPlaceholder')}
@@ -56,6 +61,7 @@ export function DuplicatesScreen({ navigation }: ScreenProps<'Duplicates'>): Rea
         {...duplicates}
         searchText={searchText}
         emptyMessage={t(`trades.empty.${filter}`)}
+        expandedRowId={expandedItemId}
         renderRow={(item) => (
           <DuplicateRow
             item={item}

@@ -16,6 +16,7 @@ interface SeriesListProps<Row> extends PagedRows<Row> {
   searchText: string;
   /** Shown when there are no rows and `searchText` is empty. */
   emptyMessage: string;
+  expandedRowId?: string | null;
   renderRow(row: Row): ReactElement;
 }
 
@@ -25,6 +26,7 @@ export function SeriesList<Row extends SeriesRow>({
   loadNextPage,
   searchText,
   emptyMessage,
+  expandedRowId,
   renderRow,
 }: SeriesListProps<Row>): ReactElement | null {
   const { t } = useTranslation();
@@ -42,6 +44,8 @@ export function SeriesList<Row extends SeriesRow>({
       emptyState={
         <EmptyState message={searchText === '' ? emptyMessage : t('trades.empty.search')} />
       }
+      scrollResetKey={searchText}
+      expandedRowId={expandedRowId}
       onEndReached={loadNextPage}
     />
   );

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import type { DuplicateItem, SpareCounts } from '../../data/trades';
+import { PullCountBadge } from '../../ui/components/badges';
 import { Caption } from '../../ui/components/caption';
 import { Photo } from '../../ui/components/photo';
 import { useFormatter } from '../../ui/hooks/use-formatter';
@@ -19,12 +20,17 @@ export function SpareCountsCaption({ counts }: { counts: SpareCounts }): ReactEl
   return <Caption>{phrases.join(t('common.listSeparator'))}</Caption>;
 }
 
-/** An item's photo, name and spare counts, as children of a row. */
+/** An item's photo, pull count, name and spare counts, as children of a row. */
 export function SpareSummary({ item }: { item: DuplicateItem }): ReactElement {
   const { formatItemName } = useFormatter();
   return (
     <>
-      <Photo photoPath={item.photoPath} style={styles.photo} />
+      <View>
+        <Photo photoPath={item.photoPath} style={styles.photo} />
+        <View style={styles.badge}>
+          <PullCountBadge pullCount={item.pullCount} />
+        </View>
+      </View>
       <View style={layout.fill}>
         <Text variant="titleSmall" numberOfLines={2}>
           {formatItemName(item)}
@@ -37,4 +43,5 @@ export function SpareSummary({ item }: { item: DuplicateItem }): ReactElement {
 
 const styles = StyleSheet.create({
   photo: { width: 64, height: 64, marginRight: spacing.xs, borderRadius: radius.md },
+  badge: { position: 'absolute', top: -2, right: 0 },
 });

@@ -1,3 +1,4 @@
+import { usePreventRemove } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -51,6 +52,8 @@ export function TradeCardScreen(): ReactElement {
     { value: 'wishlist', label: t('trades.steps.wishlist', { entryCount: wishlistKinds.length }) },
     { value: 'preview', label: t('trades.steps.preview') },
   ];
+  // Back returns to the previous step instead of discarding the selection.
+  usePreventRemove(step !== 'offers', () => setStep(step === 'preview' ? 'wishlist' : 'offers'));
 
   return (
     <Screen

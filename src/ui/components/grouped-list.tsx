@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import { type ReactElement, useMemo } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, useEffect, useMemo, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { radius, spacing, useAppTheme } from '../theme';
 
@@ -10,6 +10,10 @@ interface GroupedListProps<Row> {
   renderGroupHeading(firstRow: Row): ReactElement;
   renderRow(row: Row): ReactElement;
   emptyState: ReactElement;
+  /** The list scrolls to its top whenever this value changes. */
+  scrollResetKey?: string;
+  /** The list scrolls this row into view if it has grown past the bottom edge. */
+  expandedRowId?: string | null;
   onEndReached(): void;
 }
 
@@ -29,6 +33,13 @@ function toCells<Row>(rows: Row[], groupField: keyof Row): Cell<Row>[] {
   });
 }
 
+function revealRow<Row extends { id: string }>(list: FlashListRef<Cell<Row>>, rowId: string): void {
+  const { endIndex } = list.computeVisibleIndices();
+  if (list.props.data?.[endIndex]?.row.id === rowId) {
+    void list.scrollToIndex({ index: endIndex, viewPosition: 1, animated: true });
+  }
+}
+
 /** A virtualised list that shows each group of rows as a rounded panel below a heading. */
 export function GroupedList<Row extends { id: string }>({
   rows,
@@ -36,10 +47,18 @@ export function GroupedList<Row extends { id: string }>({
   renderGroupHeading,
   renderRow,
   emptyState,
+  scrollResetKey,
+  expandedRowId,
   onEndReached,
 }: GroupedListProps<Row>): ReactElement {
   const backgroundColor = useAppTheme().colors.surface;
   const cells = useMemo(() => toCells(rows, groupField), [rows, groupField]);
+  const list = useRef<FlashListRef<Cell<Row>>>(null);
+  useEffect(() => list.current?.scrollToTop({ animated: false }), [scrollResetKey]);
+  useEffect(() => {
+    if (list.current && expandedRowId) revealRow(list.current, expandedRowId);
+  }, [expandedRowId]);
+
   if (rows.length === 0)
     return <ScrollView contentContainerStyle={styles.empty}>{emptyState}</ScrollView>;
 

@@ -13,5 +13,5 @@ export const ja: typeof en = {
   none: 'なし',
   remaining: '残り {{amount}}',
   exceeded: '{{amount}} オーバー',
-  usage: '{{budget}} のうち {{spend}} を使用',
+  usage: '予算 {{budget}}・使った金額 {{spend}}',
 };

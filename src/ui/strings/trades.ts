@@ -32,7 +32,7 @@ export const en = {
   next: { offers: 'Next: wanted kinds', wishlist: 'Next: preview' },
   selectAll: 'Select all',
   clearSelection: 'Select none',
-  selectionCount: '{{entryCount}} of up to {{maxCount}}',
+  selectionCount: '{{entryCount}} chosen (up to {{maxCount}})',
   limitReached:
     'One card holds up to {{maxCount}} spares and {{maxCount}} wanted kinds. Put the rest on another card.',
   emptyCard: 'Choose a spare under Offer, or a kind under Want, to make a card.',
@@ -63,7 +63,7 @@ export const ja: typeof en = {
     kept: 'キープ中のダブりはありません。「すべて」でダブりをタップすると設定できます。',
     traded: '譲渡済みのダブりはありません。「すべて」でダブりをタップすると設定できます。',
     wishlist:
-      'ほしいものはまだありません。シリーズで空のカプセルをタップし、名前を付けて「ほしい」にしましょう。',
+      '求めているものはまだありません。シリーズで空のカプセルをタップし、名前を付けて「求めてます」にしましょう。',
     search: '見つかりません。もっと短い名前で試してください。',
   },
   counts: {

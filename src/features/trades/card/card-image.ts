@@ -27,7 +27,7 @@ function getOfferColumnCount(offerCount: number): ColumnCount {
 
 function getWishlistColumnCount(kindCount: number): ColumnCount {
   if (kindCount === 1) return 1;
-  return kindCount === 2 || kindCount === 4 ? 2 : 3;
+  return kindCount <= 10 ? 2 : 3;
 }
 
 function createContent(services: Services, card: TradeCard, textFactory: TextBlockFactory): Block {

@@ -13,10 +13,12 @@ import type { TileOptions } from './tiles';
 
 const CONTENT_WIDTH = 1424;
 const TILE_GAP = 24;
-const HEADING_GAP = 32;
+const HEADING_GAP = 36;
 const HEADING_FONT_SIZE = 80;
-const CAPTION_FONT_SIZE = 44;
-const TILE_FONT_SIZES = { 1: 60, 2: 46, 3: 38, 4: 34, 5: 30 };
+const CAPTION_FONT_SIZE = 56;
+const SUBHEADING_GAP = 16;
+const SUBHEADING_FONT_SIZE = 44;
+const TILE_FONT_SIZES = { 1: 60, 2: 44, 3: 38, 4: 34, 5: 30 };
 
 const PANEL_STYLE: BoxStyle = {
   color: cardColors.panel,
@@ -27,9 +29,9 @@ const PANEL_STYLE: BoxStyle = {
 };
 const TILE_STYLE: BoxStyle = {
   color: cardColors.tile,
-  cornerRadius: 34,
-  paddingX: 12,
-  paddingY: 12,
+  cornerRadius: 36,
+  paddingX: 16,
+  paddingY: 16,
   shadowOffset: 5,
 };
 
@@ -43,49 +45,65 @@ interface SectionOptions<Entry> {
 }
 
 /** The tiles of one row all get the height of the tallest. */
-function createTileGrid(tiles: Block[], columnCount: number): Block {
+function createTileGrid<Entry>(
+  entries: Entry[],
+  showsSeriesName: boolean,
+  options: SectionOptions<Entry>,
+): Block {
+  const { textFactory, columnCount, createTile } = options;
+  const tileOptions: TileOptions = {
+    textFactory,
+    width: (CONTENT_WIDTH - TILE_GAP * (columnCount - 1)) / columnCount - 2 * TILE_STYLE.paddingX,
+    fontSize: TILE_FONT_SIZES[columnCount],
+    showsSeriesName,
+    isFullWidth: columnCount === 1,
+  };
   const rows: Block[] = [];
-  for (let startIndex = 0; startIndex < tiles.length; startIndex += columnCount) {
-    const rowTiles = tiles.slice(startIndex, startIndex + columnCount);
-    const height = getMaxHeight(rowTiles);
-    const boxes = rowTiles.map((tile) => createBox({ ...tile, height }, TILE_STYLE));
+  for (let startIndex = 0; startIndex < entries.length; startIndex += columnCount) {
+    const rowEntries = entries.slice(startIndex, startIndex + columnCount);
+    const tiles = rowEntries.map((entry) => createTile(entry, tileOptions));
+    const height = getMaxHeight(tiles);
+    const boxes = tiles.map((tile) => createBox({ ...tile, height }, TILE_STYLE));
     rows.push(createRow(boxes, TILE_GAP));
   }
-  return createColumn(rows, TILE_GAP, 'center');
+  return createColumn(rows, TILE_GAP);
 }
 
-function createHeading<Entry extends CardEntry>(
-  section: CardSection<Entry>,
-  onlySeriesName: string | undefined,
-  { textFactory, accentColor }: SectionOptions<Entry>,
-): Block {
-  const pill = textFactory.createPill(section.heading, HEADING_FONT_SIZE, accentColor);
-  const width = CONTENT_WIDTH - pill.width - HEADING_GAP;
-  const lines = [textFactory.createText(section.caption, CAPTION_FONT_SIZE, accentColor, width)];
-  if (onlySeriesName !== undefined) {
-    lines.push(textFactory.createText(onlySeriesName, CAPTION_FONT_SIZE, cardColors.text, width));
+/** Gives each series a titled grid, unless that would leave most rows partly empty. */
+function createGrids<Entry extends CardEntry>(
+  entries: Entry[],
+  options: SectionOptions<Entry>,
+): Block[] {
+  const groups = groupBySeries(entries);
+  const meanGroupSize = entries.length / groups.size;
+  if (meanGroupSize < options.columnCount) {
+    return [createTileGrid([...groups.values()].flat(), true, options)];
   }
-  return createRow([pill, createColumn(lines, 0)], HEADING_GAP);
+  return [...groups].map(([seriesName, seriesEntries]) => {
+    const title = options.textFactory.createText(
+      seriesName,
+      SUBHEADING_FONT_SIZE,
+      cardColors.text,
+      CONTENT_WIDTH,
+    );
+    return createColumn([title, createTileGrid(seriesEntries, false, options)], SUBHEADING_GAP);
+  });
 }
 
-/** Returns a panel with a heading and a grid of tiles, or null for a section without entries. */
+/** Returns a panel with a heading and tiles, or null for a section without entries. */
 export function createSection<Entry extends CardEntry>(
   section: CardSection<Entry>,
   options: SectionOptions<Entry>,
 ): Block | null {
   if (section.entries.length === 0) return null;
-  const { textFactory, columnCount, createTile } = options;
-  const groups = groupBySeries(section.entries);
-  const onlySeriesName = groups.size === 1 ? section.entries[0]?.seriesName : undefined;
-  const tileOptions: TileOptions = {
-    textFactory,
-    width: (CONTENT_WIDTH - TILE_GAP * (columnCount - 1)) / columnCount - 2 * TILE_STYLE.paddingX,
-    fontSize: TILE_FONT_SIZES[columnCount],
-    showsSeriesName: onlySeriesName === undefined,
-    isFullWidth: columnCount === 1,
-  };
-  const tiles = [...groups.values()].flat().map((entry) => createTile(entry, tileOptions));
-  const heading = createHeading(section, onlySeriesName, options);
-  const content = createColumn([heading, createTileGrid(tiles, columnCount)], HEADING_GAP);
-  return createBox(content, PANEL_STYLE);
+  const { textFactory, accentColor } = options;
+  const heading = createRow(
+    [
+      textFactory.createPill(section.heading, HEADING_FONT_SIZE, accentColor),
+      textFactory.createText(section.caption, CAPTION_FONT_SIZE, accentColor),
+    ],
+    HEADING_GAP,
+  );
+  const content = createColumn([heading, ...createGrids(section.entries, options)], HEADING_GAP);
+  return createBox({ ...content, width: CONTENT_WIDTH }, PANEL_STYLE);
 }

@@ -5,25 +5,29 @@ import { cardColors } from './colors';
 import { createPhoto } from './photo-block';
 import type { TextBlockFactory } from './text-blocks';
 
-const SECONDARY_FONT_SCALE = 0.8;
+const SMALL_FONT_SCALE = 0.8;
+/** A longer name gets the small font, so that it stretches its row less. */
+const MAX_FULL_SIZE_NAME_LENGTH = 24;
 
 export interface TileOptions {
   textFactory: TextBlockFactory;
   /** The width of the tile's content. */
   width: number;
   fontSize: number;
-  /** False when the section's heading already names the only series. */
+  /** False when the grid's title already names the series. */
   showsSeriesName: boolean;
   isFullWidth: boolean;
 }
 
 function createLabels(entry: CardEntry, options: TileOptions): Block {
   const { textFactory, width, fontSize, showsSeriesName } = options;
-  const name = textFactory.createText(entry.name, fontSize, cardColors.text, width);
+  const smallFontSize = fontSize * SMALL_FONT_SCALE;
+  const nameFontSize = entry.name.length > MAX_FULL_SIZE_NAME_LENGTH ? smallFontSize : fontSize;
+  const name = textFactory.createText(entry.name, nameFontSize, cardColors.text, width);
   if (!showsSeriesName) return name;
   const seriesName = textFactory.createText(
     entry.seriesName,
-    fontSize * SECONDARY_FONT_SCALE,
+    smallFontSize,
     cardColors.secondaryText,
     width,
   );
@@ -40,7 +44,7 @@ export function createOfferTile(
   const photo = createPhoto(services, offer.photoPath, isFullWidth ? width / 2 : width);
   const badge = textFactory.createPill(
     offer.countLabel,
-    fontSize * SECONDARY_FONT_SCALE,
+    fontSize * SMALL_FONT_SCALE,
     cardColors.text,
   );
   const badgedPhoto: Block = {
