@@ -34,10 +34,12 @@ function toCells<Row>(rows: Row[], groupField: keyof Row): Cell<Row>[] {
 }
 
 function revealRow<Row extends { id: string }>(list: FlashListRef<Cell<Row>>, rowId: string): void {
-  const { endIndex } = list.computeVisibleIndices();
-  if (list.props.data?.[endIndex]?.row.id === rowId) {
-    void list.scrollToIndex({ index: endIndex, viewPosition: 1, animated: true });
-  }
+  const cells = list.props.data ?? [];
+  const index = cells.findIndex((cell) => cell.type === 'row' && cell.row.id === rowId);
+  const rowLayout = index < 0 ? undefined : list.getLayout(index);
+  if (!rowLayout) return;
+  const offset = rowLayout.y + rowLayout.height - list.getWindowSize().height;
+  if (offset > list.getAbsoluteLastScrollOffset()) list.scrollToOffset({ offset, animated: true });
 }
 
 /** A virtualised list that shows each group of rows as a rounded panel below a heading. */
@@ -56,7 +58,12 @@ export function GroupedList<Row extends { id: string }>({
   const list = useRef<FlashListRef<Cell<Row>>>(null);
   useEffect(() => list.current?.scrollToTop({ animated: false }), [scrollResetKey]);
   useEffect(() => {
-    if (list.current && expandedRowId) revealRow(list.current, expandedRowId);
+    if (!expandedRowId) return;
+    // The list's content height includes the expanded row only from the next frame on.
+    const frameId = requestAnimationFrame(
+      () => list.current && revealRow(list.current, expandedRowId),
+    );
+    return () => cancelAnimationFrame(frameId);
   }, [expandedRowId]);
 
   if (rows.length === 0)
@@ -80,6 +87,7 @@ export function GroupedList<Row extends { id: string }>({
 
   return (
     <FlashList
+      ref={list}
       testID="grouped-list"
       data={cells}
       keyExtractor={(cell) => `${cell.type}:${cell.row.id}`}
