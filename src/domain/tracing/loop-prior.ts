@@ -22,7 +22,7 @@ const UNREACHED = 1e6;
 // All four are log odds.
 const LOOP_LINE_PENALTY = 5;
 const MAX_DEPTH_SCORE = 2;
-const NO_EDGE_PENALTY = 3;
+const NO_EDGE_PENALTY = 2.5;
 const MAX_EDGE_SCORE = 0.75;
 
 /** The cost of entering each pixel from its left neighbour and from the one above it. */

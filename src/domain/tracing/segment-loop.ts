@@ -11,7 +11,7 @@ import {
 import type { SlicedTask } from './sliced-task';
 
 /** Leans to the background, so that the toy's mixture does not learn the gaps between its limbs. */
-const FIRST_CUT_BIAS = -1.5;
+const FIRST_CUT_BIAS = -1;
 const UNBIASED_CUT_COUNT = 3;
 const MIN_SURVIVING_SEED_FRACTION = 0.25;
 const SMOOTHNESS = 30;
