@@ -93,5 +93,5 @@ export function BackgroundPickerScreen({
 }
 
 const styles = StyleSheet.create({
-  labelRow: { paddingLeft: spacing.md, paddingTop: spacing.xs },
+  labelRow: { paddingLeft: spacing.md, paddingRight: spacing.xs, paddingTop: spacing.xs },
 });

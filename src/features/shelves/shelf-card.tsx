@@ -7,7 +7,7 @@ import { getShelfScene } from '../../data/placements';
 import type { Shelf } from '../../data/shelves';
 import { Caption } from '../../ui/components/caption';
 import { useRead } from '../../ui/queries';
-import { MIN_TOUCH_TARGET, radius, spacing, useAppTheme } from '../../ui/theme';
+import { radius, spacing, useAppTheme } from '../../ui/theme';
 import { ShelfOptionsButton } from './shelf-options-button';
 import { ShelfThumbnail } from './shelf-thumbnail';
 
@@ -34,10 +34,10 @@ export const ShelfCard = memo(function ShelfCard({ shelf }: { shelf: Shelf }): R
           {/* Without the key, a recycled cell would show its previous shelf while this one loads. */}
           <StoredShelfThumbnail key={shelf.id} shelfId={shelf.id} />
           <View style={styles.body}>
-            <Text variant="titleSmall" numberOfLines={2}>
+            <Text variant="titleSmall" numberOfLines={1}>
               {shelf.name}
             </Text>
-            <Caption variant="bodySmall">
+            <Caption variant="bodySmall" numberOfLines={1} style={styles.count}>
               {t('common.itemCount', { count: shelf.placementCount })}
             </Caption>
           </View>
@@ -52,6 +52,7 @@ export const ShelfCard = memo(function ShelfCard({ shelf }: { shelf: Shelf }): R
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, borderRadius: radius.lg, overflow: 'hidden' },
-  body: { padding: spacing.sm + spacing.xs, paddingRight: MIN_TOUCH_TARGET - spacing.sm },
-  options: { position: 'absolute', right: 0, bottom: spacing.sm },
+  body: { gap: spacing.xs, padding: spacing.sm + spacing.xs },
+  count: { marginRight: spacing.md },
+  options: { position: 'absolute', right: 0, bottom: 0 },
 });

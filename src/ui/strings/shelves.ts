@@ -55,7 +55,7 @@ export const ja: typeof en = {
   renameTitle: '棚の名前を変更',
   delete: '棚を削除',
   deleteMessage: 'この棚と{{items}}の配置を削除します。アイテムは図鑑に残ります。',
-  emptyEditor: '「飾る」からアイテムを選びましょう。',
+  emptyEditor: '「飾る」でアイテムを追加',
   gestureHint: 'ドラッグで移動、2本指で拡大・回転',
   addItems: '飾る',
   background: '背景',

@@ -15,7 +15,7 @@ interface PlacementMenuProps extends MenuItemsProps {
 const MENU_WIDTH = 200;
 const ITEM_HEIGHT = 48;
 
-/** Opens clear of the finger that is still down, and closes at the next touch on the canvas. */
+/** Opens clear of the finger that is still down, and closes at the next tap on the canvas. */
 export function PlacementMenu({
   position,
   canvasWidth,
