@@ -1,6 +1,7 @@
-import { type SkCanvas, Skia } from '@shopify/react-native-skia';
+import type { SkCanvas } from '@shopify/react-native-skia';
 import { AppError } from '../domain/errors';
 import type { Services, Size } from '../services';
+import { renderImage } from './render-image';
 import { loadTypeface } from './typeface';
 import { drawWatermark } from './watermark';
 
@@ -16,19 +17,13 @@ export async function renderExport(
   { size, draw }: ImageExport,
 ): Promise<Uint8Array> {
   const typeface = await loadTypeface(files);
-  // A raster surface: a GPU surface would retain every image until it is flushed.
-  const surface = Skia.Surface.Make(size.width, size.height);
-  if (!surface) throw new Error(`Cannot allocate a ${size.width} × ${size.height} surface`);
-  try {
-    await draw(surface.getCanvas());
-    drawWatermark(surface.getCanvas(), size, typeface);
-    const snapshot = surface.makeImageSnapshot();
-    const bytes = snapshot.encodeToBytes();
-    snapshot.dispose();
-    return bytes;
-  } finally {
-    surface.dispose();
-  }
+  const image = await renderImage(size, async (canvas) => {
+    await draw(canvas);
+    drawWatermark(canvas, size, typeface);
+  });
+  const bytes = image.encodeToBytes();
+  image.dispose();
+  return bytes;
 }
 
 export async function shareExport(

@@ -13,6 +13,7 @@ import {
   getCanvas,
   getPlacement,
   matchApproximately,
+  measureCenter,
   measureMagentaArea,
   measurePlacement,
   openShelf,
@@ -110,6 +111,15 @@ test("the list's thumbnail follows an edit", async ({ app, page }) => {
   const expectedArea = await measurePlacement(app, 'Ball');
   await app.pressButtons('Back');
   await expectBallPixels(page.getByTestId('shelf-thumbnail'), expectedArea);
+});
+
+test('a toy is drawn under the pointer during a drag', async ({ app, page }) => {
+  await loadShelfWithBall(app);
+  await getPlacement(app, 'Ball').hover();
+  await page.mouse.down();
+  const canvasCenter = await measureCenter(getCanvas(app));
+  await page.mouse.move(canvasCenter.x, canvasCenter.y);
+  await expectBallPixels(getCanvas(app), { ...BALL_AREA, x: 0.5, y: 0.5 });
 });
 
 test('a shelf looks the same at 320 and 430 points wide', async ({ app, page }) => {

@@ -10,7 +10,7 @@ export const en = {
   deleteMessage:
     'This deletes the shelf and its arrangement of {{items}}. The items stay in your collection.',
   emptyEditor: 'Tap Add items to fill this shelf.',
-  gestureHint: 'Drag to move. Pinch to resize and turn.',
+  gestureHint: 'Drag to move.\nPinch to resize and turn.',
   addItems: 'Add items',
   background: 'Background',
   tidyUp: 'Tidy up',

@@ -3,11 +3,12 @@ import { SHELF_SIZE } from '../../../domain/placement';
 import type { ShelfBackground } from '../../../domain/shelf-layout';
 import { PRESET_KEYS } from '../../../domain/shelf-presets';
 import { loadImage, loadThumbnail } from '../../../drawing/load-image';
+import { renderImage } from '../../../drawing/render-image';
 import type { PhotoServices } from '../../../photos/encoding';
 import type { Rect } from '../../../services';
 import { brandColors } from '../../../ui/theme';
 import { drawPreset } from '../presets/draw-preset';
-import { drawScaledImage, renderImage } from './raster';
+import { drawScaledImage } from './raster';
 
 export const SHELF_RECT: Rect = { x: 0, y: 0, ...SHELF_SIZE };
 

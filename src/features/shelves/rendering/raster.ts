@@ -1,26 +1,5 @@
-import {
-  FilterMode,
-  MipmapMode,
-  type SkCanvas,
-  Skia,
-  type SkImage,
-} from '@shopify/react-native-skia';
+import { FilterMode, MipmapMode, type SkCanvas, type SkImage } from '@shopify/react-native-skia';
 import type { Rect, Size } from '../../../services';
-
-/** Renders on the CPU: a GPU texture would be blank on the thread that draws the screen. */
-export async function renderImage(
-  size: Size,
-  draw: (canvas: SkCanvas) => void | Promise<void>,
-): Promise<SkImage> {
-  const surface = Skia.Surface.Make(size.width, size.height);
-  if (!surface) throw new Error(`Cannot allocate a ${size.width} × ${size.height} surface`);
-  try {
-    await draw(surface.getCanvas());
-    return surface.makeImageSnapshot();
-  } finally {
-    surface.dispose();
-  }
-}
 
 /** It scales the canvas because on a phone `drawImageRect` ignores mipmaps, which causes aliasing. */
 export function drawScaledImage(canvas: SkCanvas, image: SkImage, destination: Rect): void {

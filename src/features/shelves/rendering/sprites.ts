@@ -9,10 +9,11 @@ import type { PlacedItem } from '../../../data/placements';
 import { TOY_EDGE } from '../../../domain/placement';
 import { SHADOW_MARGIN } from '../../../domain/sprite-budget';
 import { MASK_RESOLUTION, type ToyShape } from '../../../domain/toy-shape';
+import { renderImage } from '../../../drawing/render-image';
 import type { PhotoServices } from '../../../photos/encoding';
 import type { Rect } from '../../../services';
 import { applyPose, drawToy, getToySize, type ToyPhoto, withToyPhoto } from './draw-toy';
-import { drawScaledImage, getCenteredRect, renderImage } from './raster';
+import { drawScaledImage, getCenteredRect } from './raster';
 
 /** A toy rendered once with its shadow or frame, so that a frame only has to copy it. */
 interface Sprite {
