@@ -1,7 +1,7 @@
 import { writeSync } from 'node:fs';
-import { openStore } from '../../../src/data/store';
-import { createLabelServices } from '../label-images';
-import { runOnStore, sampleCommand } from './commands';
+import { openStore } from '../../src/data/store';
+import { createLabelServices } from '../support/label-images';
+import { runOnStore, sampleCommand } from '../support/model/commands';
 
 const STDOUT_DESCRIPTOR = 1;
 

@@ -2,16 +2,16 @@ import fc from 'fast-check';
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { expect, test } from 'vitest';
-import { expectStoreMatchesModel } from '../../support/model/assertions/collection';
-import { runOnModel, sampleCommand } from '../../support/model/commands';
-import { createModel } from '../../support/model/model';
-import { copyDirectory, startStore } from '../../support/restart';
-import { createTemporaryDirectory, queryRows } from '../../support/store';
+import { expectStoreMatchesModel } from '../support/model/assertions/collection';
+import { runOnModel, sampleCommand } from '../support/model/commands';
+import { createModel } from '../support/model/model';
+import { copyDirectory, startStore } from '../support/restart';
+import { createTemporaryDirectory, queryRows } from '../support/store';
 
-const KILL_COUNT = Number(process.env.KILL_COUNT ?? 1);
+const KILL_COUNT = Number(process.env.KILL_COUNT ?? 200);
 const TIMEOUT_MS = KILL_COUNT * 60_000;
 const MAX_KILL_DELAY_MS = 200;
-const WRITER_PATH = 'test/support/model/writer-process.ts';
+const WRITER_PATH = 'test/kill/writer-process.ts';
 
 /** Kills a writer `delayMs` after its first command. Returns how many commands it finished. */
 async function runWriterUntilKilled(directory: string, firstCommandIndex: number, delayMs: number) {
