@@ -2,7 +2,8 @@ import { asc, between, count, desc, eq, inArray, type SQL, sql } from 'drizzle-o
 import { getDateRange, type Period } from '../domain/periods';
 import type { Db, Page } from './database';
 import type { Item } from './items';
-import { isNewPull, NEWEST_PULL_FIRST, type Pull } from './pulls';
+import { isNewPull } from './new-pull';
+import { NEWEST_PULL_FIRST, type Pull } from './pulls';
 import { items, pulls, series } from './schema';
 
 const EXPORT_BATCH_SIZE = 2000;

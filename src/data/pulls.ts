@@ -10,8 +10,6 @@ import { findOrInsertSeries } from './series';
 import type { Store } from './store';
 import { toNoteColumns } from './text-columns';
 
-export { isNewPull };
-
 export type Pull = typeof pulls.$inferSelect;
 
 export interface PullSummary extends Pull {
