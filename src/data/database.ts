@@ -26,8 +26,14 @@ export interface Database {
 }
 
 async function isIntact(connection: SqlConnection): Promise<boolean> {
-  const rows = await connection.query('pragma quick_check(1)', []).catch(() => []);
-  return rows[0]?.[0] === 'ok';
+  try {
+    const rows = await connection.query('pragma quick_check(1)', []);
+    return rows[0]?.[0] === 'ok';
+  } catch (error) {
+    // A lock is not damage. The message identifies it, because Android garbles the error code.
+    if (String(error).includes('database is locked')) throw error;
+    return false;
+  }
 }
 
 export function createDatabase(connection: SqlConnection): Database {

@@ -81,7 +81,7 @@ function listTopSeries(db: Db, period: Period): Promise<TopSeries[]> {
   // The series table already holds the all-time totals.
   const source =
     period.unit === 'all'
-      ? sql`series`
+      ? sql`(select * from series where pull_count > 0)`
       : sql`(
           select id, name, name_key, sum(totals.spend) as spend, sum(totals.pull_count) as pull_count
           from (${selectSeriesTotals(db, period, getBucketUnit(period))}) as totals

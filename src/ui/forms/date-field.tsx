@@ -1,5 +1,5 @@
 import { subDays } from 'date-fns/subDays';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { DatePickerModal, en, ja, registerTranslation } from 'react-native-paper-dates';
@@ -20,6 +20,8 @@ export function DateField(): ReactElement {
   const { formatDate } = useFormatter();
   const { value, onChange } = useController<{ date: CalendarDate }>({ name: 'date' }).field;
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  // A new Date object would make the picker drop the day that the user has tapped.
+  const pickerDate = useMemo(() => toLocalTime(value), [value]);
   const today = useToday();
   const yesterday = toCalendarDate(subDays(toLocalTime(today), 1));
   const lastYear = toLocalTime(today).getFullYear() + 1;
@@ -49,7 +51,7 @@ export function DateField(): ReactElement {
           visible
           mode="single"
           locale={i18n.language}
-          date={toLocalTime(value)}
+          date={pickerDate}
           startYear={FIRST_YEAR}
           endYear={lastYear}
           validRange={{
