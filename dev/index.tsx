@@ -16,6 +16,7 @@ import { createCamera } from './services/camera';
 import { createCutoutService } from './services/cutout';
 import type { Faults } from './services/faults';
 import { createFileService, startStorageWorker } from './services/files';
+import { readImageSize } from './services/image-size';
 import { sharing } from './services/sharing';
 import { loadSkia } from './services/skia';
 import { acquireTabLock } from './services/tab-lock';
@@ -35,7 +36,8 @@ const services: Services = {
     return connection;
   },
   files: createFileService(storageName, faults),
-  images: createImageService(loadSkia),
+  // In a browser the manipulator reports a size only after encoding the whole photo as PNG.
+  images: createImageService(loadSkia, readImageSize),
   camera: createCamera(faults),
   photoLibrary,
   sharing,

@@ -1,6 +1,8 @@
 const { getDefaultConfig } = require('expo/metro-config');
+const phoneConfig = require('../metro.config');
 
 const config = getDefaultConfig(__dirname);
+config.transformer.getTransformOptions = phoneConfig.transformer.getTransformOptions;
 // expo-sqlite loads SQLite as WebAssembly in a browser.
 config.resolver.assetExts.push('wasm');
 

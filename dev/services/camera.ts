@@ -1,6 +1,7 @@
 import { AppError } from '../../src/domain/errors';
-import type { CameraService, SourcePhoto } from '../../src/services';
+import type { CameraService } from '../../src/services';
 import type { Faults } from './faults';
+import { readImageSize } from './image-size';
 
 function selectFile(): Promise<File | undefined> {
   const input = document.createElement('input');
@@ -13,23 +14,15 @@ function selectFile(): Promise<File | undefined> {
   });
 }
 
-/** Loading an image element parses the header without decoding the pixels. */
-function toSourcePhoto(file: File): Promise<SourcePhoto> {
-  const image = new Image();
-  return new Promise((resolve) => {
-    image.onload = image.onerror = () =>
-      resolve({ uri: image.src, width: image.naturalWidth, height: image.naturalHeight });
-    image.src = URL.createObjectURL(file);
-  });
-}
-
 /** A file input stands in for the camera. */
 export function createCamera(faults: Faults): CameraService {
   return {
     async takePhoto() {
       if (faults.isCameraDenied) throw new AppError('cameraDenied');
       const file = await selectFile();
-      return file ? toSourcePhoto(file) : null;
+      if (!file) return null;
+      const uri = URL.createObjectURL(file);
+      return { uri, ...(await readImageSize({ uri }).catch(() => ({ width: 0, height: 0 }))) };
     },
     // Stands in for the user granting the permission in the system settings.
     async openSystemSettings() {

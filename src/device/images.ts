@@ -1,19 +1,28 @@
 import { Image } from 'expo-image';
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { ImageManipulator, type ImageManipulatorContext, SaveFormat } from 'expo-image-manipulator';
 import { Platform } from 'react-native';
 import type { ImageEditor, ImageService, Services } from '../services';
 import { listResizeSteps } from './resize-steps';
 
 const SAVE_FORMATS = { jpg: SaveFormat.JPEG, png: SaveFormat.PNG };
 
-async function openImage(uri: string): Promise<ImageEditor> {
+/** Resolves to the upright size of an image, or rejects when it is unreadable. */
+type SizeReader = (image: { uri: string; context: ImageManipulatorContext }) => Promise<Size>;
+
+// The picker's size is not used, because on Android it is swapped for EXIF orientations 5 and 7.
+const readDecodedSize: SizeReader = async ({ context }) => {
+  const image = await context.renderAsync();
+  const size = { width: image.width, height: image.height };
+  image.release();
+  return size;
+};
+
+async function openImage(uri: string, readSize: SizeReader): Promise<ImageEditor> {
   const context = ImageManipulator.manipulate(uri);
-  // Only decoding gives the upright size: Android's picker swaps it for EXIF orientations 5 and 7.
-  const original = await context.renderAsync().catch((error: unknown) => {
+  const originalSize = await readSize({ uri, context }).catch((error: unknown) => {
     context.release();
     throw error;
   });
-  const originalSize = { width: original.width, height: original.height };
   let currentSize = originalSize;
   return {
     originalSize,
@@ -37,16 +46,16 @@ async function openImage(uri: string): Promise<ImageEditor> {
         image.release();
       }
     },
-    release() {
-      original.release();
-      context.release();
-    },
+    release: () => context.release(),
   };
 }
 
-export function createImageService(loadSkia: Services['loadSkia']): ImageService {
+export function createImageService(
+  loadSkia: Services['loadSkia'],
+  readSize = readDecodedSize,
+): ImageService {
   return {
-    openImage,
+    openImage: (uri) => openImage(uri, readSize),
     async readAlphaChannel(encodedImage) {
       await loadSkia();
       const { readAlphaChannel } = await import('./alpha-channel');

@@ -42,7 +42,7 @@ export function FormScreen<Input extends FieldValues, Output>({
             {status}
             <AppButton
               mode="contained"
-              loading={form.formState.isSubmitting}
+              icon={form.formState.isSubmitting ? 'timer-sand' : undefined}
               onPress={() => lifecycle.run(form.handleSubmit(onSubmit))}
             >
               {submitLabel ?? t('common.save')}
