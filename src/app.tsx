@@ -10,6 +10,7 @@ import type { Services } from './services';
 import { FailureScreen } from './shell/failure-screen';
 import { RootStack } from './shell/root-stack';
 import { StartupGate } from './shell/startup-gate';
+import { PAPER_SETTINGS } from './ui/components/paper-settings';
 import { ServicesContext } from './ui/contexts';
 import { FeedbackProvider } from './ui/feedback/feedback-provider';
 import { LanguageProvider } from './ui/strings/language-provider';
@@ -31,7 +32,7 @@ export function App({ services, onReady }: AppProps): ReactElement {
       >
         <KeyboardProvider>
           <LanguageProvider>
-            <PaperProvider theme={theme}>
+            <PaperProvider theme={theme} settings={PAPER_SETTINGS}>
               <StatusBar style="auto" />
               <ErrorBoundary FallbackComponent={FailureScreen}>
                 <StartupGate onReady={onReady}>

@@ -24,7 +24,6 @@ for (const { timezoneId, time } of [
       await app.fillFields({ Series: 'Mini Bakery' });
       await app.pressButtons('Date: Mar 1, 2026');
       await page.getByTestId('react-native-paper-dates-day-2026-2-10').click();
-      await app.pressButtons('Done');
       await app.saveForm();
       expect(await app.queryRows('select date from pulls')).toEqual([['2026-03-10']]);
     });

@@ -62,6 +62,6 @@ export function ItemHeader({ item }: { item: ItemDetail }): ReactElement {
 
 const styles = StyleSheet.create({
   header: { gap: spacing.md, paddingBottom: spacing.xs },
-  photo: { aspectRatio: 1, borderRadius: radius.lg },
+  photo: { aspectRatio: 5 / 4, borderRadius: radius.lg },
   total: { justifyContent: 'space-between' },
 });

@@ -12,6 +12,7 @@ import { useFormatter } from '../../ui/hooks/use-formatter';
 import { useRead } from '../../ui/queries';
 import { layout, useAppTheme } from '../../ui/theme';
 import { useDefaultAmount } from './shared-fields';
+import { useUsableRows } from './use-usable-rows';
 
 /** Says that saving would exceed the monthly budget. It never blocks Save. */
 export function BudgetWarning(): ReactElement | null {
@@ -20,14 +21,15 @@ export function BudgetWarning(): ReactElement | null {
   const { monthlyBudget } = useSettings();
   const { formatMoney, formatPeriod } = useFormatter();
   const defaultAmount = useDefaultAmount();
-  const [rows, amountText, date] = useWatch<PullFormValues, ['rows', 'amount', 'date']>({
-    name: ['rows', 'amount', 'date'],
+  const pullCount = useUsableRows().length;
+  const [amountText, date] = useWatch<PullFormValues, ['amount', 'date']>({
+    name: ['amount', 'date'],
   });
   const amount = useFieldSchemas().amount.safeParse(amountText);
   const monthSpend = useRead(['monthSpend', date], (db) => getMonthSpend(db, date));
   if (monthlyBudget === null || monthSpend === undefined || !amount.success) return null;
 
-  const cost = (amount.data ?? defaultAmount) * rows.filter((row) => row.isIncluded).length;
+  const cost = (amount.data ?? defaultAmount) * pullCount;
   const excess = monthSpend + cost - monthlyBudget;
   if (cost === 0 || excess <= 0) return null;
   return (

@@ -15,6 +15,7 @@ import { useSelectedSeries } from '../../ui/forms/series-field';
 import { radius } from '../../ui/theme';
 import { RowOptions } from './row-options';
 import { RowPhoto } from './row-photo';
+import { useUsableRows } from './use-usable-rows';
 
 /** Marks the row at `index` as an owned item or as the same toy as another row. */
 export function SameToyDialog({
@@ -28,7 +29,9 @@ export function SameToyDialog({
   const { getValues, setValue } = useFormContext<PullFormValues>();
   const items = useSelectedSeries()?.items ?? [];
   const [rows, row] = getValues(['rows', `rows.${index}`]);
-  const otherRows = listGroupLeaders(rows).filter((other) => other.photoKey !== row.photoKey);
+  const otherRows = listGroupLeaders(useUsableRows()).filter(
+    (other) => other.photoKey !== row.photoKey,
+  );
   const ownedItem = findOwnedItem(items, row);
 
   function selectRow(targetIndex: number): void {

@@ -3,6 +3,7 @@ import { toNameKey } from '../../domain/names';
 import { listNewKindRows, type PullFormValues, type PullRow } from '../../domain/pull-form';
 import { useFieldSchemas } from '../../ui/forms/schemas';
 import { useSelectedSeries } from '../../ui/forms/series-field';
+import { useUsableRows } from './use-usable-rows';
 
 interface SameToyQuestion {
   unnamedRows: PullRow[];
@@ -13,9 +14,8 @@ interface SameToyQuestion {
 export function useSameToyQuestion(): SameToyQuestion | null {
   const series = useSelectedSeries();
   const fields = useFieldSchemas();
-  const [rows, totalKindsText] = useWatch<PullFormValues, ['rows', 'totalKinds']>({
-    name: ['rows', 'totalKinds'],
-  });
+  const rows = useUsableRows();
+  const totalKindsText = useWatch<PullFormValues, 'totalKinds'>({ name: 'totalKinds' });
   const totalKinds = series ? series.totalKinds : fields.totalKinds.safeParse(totalKindsText).data;
   if (!totalKinds) return null;
 

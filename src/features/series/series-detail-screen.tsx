@@ -5,7 +5,7 @@ import type { MissingKind } from '../../data/missing-kinds';
 import { getSeriesDetail, type SeriesDetail } from '../../data/series-detail';
 import type { ScreenProps } from '../../routes';
 import { AddPullButton } from '../../ui/components/add-pull-button';
-import { AppButton } from '../../ui/components/buttons';
+import { AppIconButton } from '../../ui/components/buttons';
 import { Grid } from '../../ui/components/grid';
 import { ItemCard } from '../../ui/components/item-card';
 import { Screen } from '../../ui/components/screen';
@@ -53,9 +53,11 @@ export function SeriesDetailScreen({
       leading="back"
       hasFloatingButton
       trailing={
-        <AppButton onPress={() => navigation.navigate('EditSeries', { seriesId })}>
-          {t('series.edit')}
-        </AppButton>
+        <AppIconButton
+          icon="pencil-outline"
+          label={t('series.edit')}
+          onPress={() => navigation.navigate('EditSeries', { seriesId })}
+        />
       }
     >
       {series && (

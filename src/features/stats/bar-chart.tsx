@@ -8,7 +8,7 @@ import { abbreviateNumber, getPeriodTicks, getValueTicks } from '../../domain/ch
 import { toLocalTime } from '../../domain/dates';
 import type { Period } from '../../domain/periods';
 import { useTypeface } from '../../drawing/typeface';
-import { layout, useAppTheme } from '../../ui/theme';
+import { layout, spacing, useAppTheme } from '../../ui/theme';
 
 const LABEL_FONT_SIZE = 11;
 const MAX_BAR_WIDTH = 32;
@@ -94,14 +94,15 @@ export function BarChart({
           const { left, right, top, bottom } = chartBounds;
           const slotWidth = (right - left) / bars.length;
           const barWidth = Math.min(MAX_BAR_WIDTH, slotWidth * 0.7);
+          const highlightWidth = barWidth + spacing.sm;
           const stackedPoints = points.total.filter((_, index) => bars[index]?.secondary);
           return (
             <>
               {selectedIndex >= 0 && (
                 <Rect
-                  x={left + selectedIndex * slotWidth}
+                  x={left + (selectedIndex + 0.5) * slotWidth - highlightWidth / 2}
                   y={top}
-                  width={slotWidth}
+                  width={highlightWidth}
                   height={bottom - top}
                   color={colors.primaryContainer}
                 />

@@ -53,10 +53,10 @@ export function ChartPanel({
 
   return (
     <Panel title={title}>
-      <View style={[layout.row, styles.selection]}>
+      <View style={[layout.wrappingRow, styles.selection]}>
         {selectedBucket ? (
           <>
-            <Text variant="titleSmall" style={layout.fill}>
+            <Text variant="titleSmall" style={styles.value}>
               {describeBucket(selectedBucket)}
             </Text>
             <AppButton
@@ -91,5 +91,6 @@ export function ChartPanel({
 const styles = StyleSheet.create({
   // As tall as the button, so that the chart does not move when a bar is selected.
   selection: { minHeight: MIN_TOUCH_TARGET },
+  value: { flexGrow: 1, flexBasis: '60%' },
   chart: { height: 176 },
 });

@@ -48,7 +48,12 @@ export function PeriodSelector({
           disabled={unit === 'all'}
           onPress={() => stepPeriod(-1)}
         />
-        <Text role="heading" variant="titleLarge" style={[layout.fill, layout.centerText]}>
+        <Text
+          role="heading"
+          variant="titleLarge"
+          maxFontSizeMultiplier={1.3}
+          style={[layout.fill, layout.centerText]}
+        >
           {formatPeriod(getPeriod(unit, date))}
         </Text>
         <AppIconButton

@@ -22,9 +22,9 @@ export function StatsView(): ReactElement {
   return (
     <ScrollView contentContainerStyle={layout.content}>
       <PeriodSelector selection={selection} onChange={setSelection} />
+      {stats?.pullCount === 0 && <EmptyState message={t('stats.empty')} />}
       {stats && <StatsSummary stats={stats} />}
       {stats?.period.unit === 'month' && <BudgetPanel monthSpend={stats.spend} />}
-      {stats?.pullCount === 0 && <EmptyState message={t('stats.empty')} />}
       {stats && stats.pullCount > 0 && (
         <>
           <StatsCharts buckets={stats.buckets} />

@@ -78,6 +78,7 @@ export function AddPullButton({ seriesName }: { seriesName?: string }): ReactEle
                 key={icon}
                 icon={icon}
                 label={label}
+                labelMaxFontSizeMultiplier={1.5}
                 variant="surface"
                 style={styles.round}
                 onPress={() => {

@@ -25,7 +25,7 @@ export function AppDialog(props: AppDialogProps): ReactElement {
         <Dialog visible onDismiss={props.onCancel} style={styles.dialog}>
           <View role="dialog" aria-label={props.title} style={layout.shrink}>
             <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-              <Text role="heading" variant="titleLarge">
+              <Text role="heading" variant="titleLarge" maxFontSizeMultiplier={1.5}>
                 {props.title}
               </Text>
               {props.children}

@@ -17,7 +17,7 @@ interface BadgeProps {
 function Badge({ label, backgroundColor, color }: BadgeProps): ReactElement {
   return (
     <View style={[styles.badge, { backgroundColor }]}>
-      <Text variant="labelMedium" style={{ color }}>
+      <Text variant="labelMedium" maxFontSizeMultiplier={1.3} style={{ color }}>
         {label}
       </Text>
     </View>

@@ -15,7 +15,7 @@ export function EmptyState({
         <Capsule size={104} />
         <Capsule size={44} color="#5DB7A8" tiltDegrees={35} />
       </View>
-      <Text variant="titleMedium" style={layout.centerText}>
+      <Text variant="titleMedium" maxFontSizeMultiplier={1.5} style={layout.centerText}>
         {message}
       </Text>
       {children}

@@ -64,7 +64,7 @@ export function Screen({
                 role="heading"
                 variant="titleLarge"
                 numberOfLines={1}
-                maxFontSizeMultiplier={1.3}
+                maxFontSizeMultiplier={1.1}
                 style={layout.fill}
               >
                 {title}

@@ -54,6 +54,12 @@ export function PhotoField({
 }
 
 const styles = StyleSheet.create({
-  preview: { width: 132, height: 132, borderRadius: radius.lg, overflow: 'hidden' },
-  buttons: { flex: 1, alignItems: 'flex-start' },
+  preview: {
+    flexShrink: 1,
+    width: 132,
+    aspectRatio: 1,
+    borderRadius: radius.lg,
+    overflow: 'hidden',
+  },
+  buttons: { alignItems: 'flex-start' },
 });

@@ -29,17 +29,15 @@ function getTotals(model, periodKey) {
 }
 
 function getTopSeries(model, period) {
-  const entries = model.series
-    .map((series) => {
-      const pulls = getPeriodPulls(model, period.key).filter((pull) => pull.item.series === series);
-      return {
-        id: series.id,
-        name: series.name,
-        pullCount: pulls.length,
-        spend: sumAmounts(pulls),
-      };
-    })
-    ;
+  const entries = model.series.map((series) => {
+    const pulls = getPeriodPulls(model, period.key).filter((pull) => pull.item.series === series);
+    return {
+      id: series.id,
+      name: series.name,
+      pullCount: pulls.length,
+      spend: sumAmounts(pulls),
+    };
+  });
   return sortByKeys(entries, (entry) => [-entry.pullCount, -entry.spend, toKey(entry.name)]).slice(
     0,
     5,
