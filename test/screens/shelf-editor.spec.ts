@@ -1,3 +1,4 @@
+import { createTouchDispatcher } from '../../scripts/touch';
 import { expect, test } from '../support/app';
 import {
   createShelfLedger,
@@ -10,7 +11,6 @@ import {
   MELON_PAN_POSE,
   openShelf,
 } from '../support/shelf';
-import { createTouchDispatcher } from '../support/touch';
 
 const offsetPoint = (point, x, y) => ({ x: point.x + x, y: point.y + y });
 
