@@ -1,8 +1,8 @@
-import { and, desc, eq, type SQL, sql } from 'drizzle-orm';
-import { toSearchKey } from '../domain/names';
+import { and, eq, sql } from 'drizzle-orm';
 import type { Db, Page } from './database';
 import type { Item } from './items';
 import { items, series } from './schema';
+import { matchNameOrSeries, RECENT_SERIES_FIRST } from './series-clauses';
 
 /** An item as the shelf's item picker lists it. */
 export interface ItemChoice extends Pick<
@@ -11,11 +11,6 @@ export interface ItemChoice extends Pick<
 > {
   seriesName: string;
   seriesItemCount: number;
-}
-
-function matchesSearch(searchText: string): SQL {
-  const key = toSearchKey(searchText);
-  return sql`(instr(${series.searchKey}, ${key}) > 0 or instr(${items.searchKey}, ${key}) > 0)`;
 }
 
 /** Lists the items whose name or series name contains `searchText`, most recent series first. */
@@ -33,8 +28,8 @@ export function listItemChoices(db: Db, searchText: string, page: Page): Promise
     })
     .from(series)
     .crossJoin(items)
-    .where(and(eq(items.seriesId, series.id), matchesSearch(searchText)))
-    .orderBy(desc(series.lastRecordedAt), desc(series.id), items.createdAt, sql`items.rowid`)
+    .where(and(eq(items.seriesId, series.id), matchNameOrSeries(items.searchKey, searchText)))
+    .orderBy(...RECENT_SERIES_FIRST, items.createdAt, sql`items.rowid`)
     .limit(page.limit)
     .offset(page.offset);
 }

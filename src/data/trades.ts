@@ -1,9 +1,8 @@
-import { and, desc, eq, gt, isNull, or, type SQL, sql } from 'drizzle-orm';
-import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
-import { toSearchKey } from '../domain/names';
+import { and, eq, gt, isNull, or, type SQL, sql } from 'drizzle-orm';
 import { type Db, type Page, requireFirstRow } from './database';
 import { type Item, itemPullCount } from './items';
 import { items, missingKinds, series } from './schema';
+import { matchNameOrSeries, RECENT_SERIES_FIRST } from './series-clauses';
 import type { Store } from './store';
 
 // Each pull of an item after its first is a spare. A spare without a mark is available to trade.
@@ -41,16 +40,6 @@ const FILTER_CONDITIONS: Record<SpareFilter, SQL> = {
   kept: gt(items.keptCount, 0),
   traded: gt(items.tradedCount, 0),
 };
-
-const RECENT_SERIES_FIRST = [desc(series.lastRecordedAt), desc(series.id)];
-
-function matchNameOrSeries(searchKeyColumn: SQLiteColumn, searchText: string): SQL | undefined {
-  const searchKey = toSearchKey(searchText);
-  return or(
-    sql`instr(${series.searchKey}, ${searchKey}) > 0`,
-    sql`instr(${searchKeyColumn}, ${searchKey}) > 0`,
-  );
-}
 
 /** Lists the items that have spares. The items of one series are adjacent. */
 export function listDuplicateItems(
