@@ -11,6 +11,9 @@ import {
   MELON_PAN_POSE,
   openShelf,
 } from '../support/shelf';
+import { SMALL_VIEWPORT } from '../support/viewport';
+
+test.use({ viewport: SMALL_VIEWPORT });
 
 const offsetPoint = (point, x, y) => ({ x: point.x + x, y: point.y + y });
 
@@ -28,7 +31,7 @@ function expectStoredPose(app, expected) {
 async function dragMouse(page, start, end) {
   await page.mouse.move(start.x, start.y);
   await page.mouse.down();
-  await page.mouse.move(end.x, end.y, { steps: 2 });
+  await page.mouse.move(end.x, end.y);
   await page.mouse.up();
 }
 
@@ -46,7 +49,7 @@ test('acceptance 7: a dragged item keeps its position after leaving at once', as
   );
 });
 
-test('acceptance 8: an edited item stays at the same spot', async ({ app }) => {
+test('acceptance 8: an edited item stays at the same position', async ({ app }) => {
   await app.loadLedger(createShelfLedger());
   await app.pressButtons(/Mini Bakery/, /Toast/, 'Edit item');
   await app.fillFields({ 'Item name': 'Rusk' });
@@ -105,13 +108,13 @@ test('the handle scales and rotates the selected toy about its centre', async ({
   await expectStoredPose(app, { ...MELON_PAN_POSE, scale: 2, rotation: Math.PI / 2 });
 });
 
-for (const [menuItem, expectedIds] of [
-  ['Bring to front', ['toast', 'melon-pan']],
-  ['Remove', ['toast']],
-]) {
-  test(`a long press offers ${menuItem}`, async ({ app, page }) => {
-    await loadShelf(app);
-    const dispatchTouch = await createTouchDispatcher(page);
+test("a long press opens a menu of the toy's actions", async ({ app, page }) => {
+  await loadShelf(app);
+  const dispatchTouch = await createTouchDispatcher(page);
+  for (const [menuItem, expectedIds] of [
+    ['Bring to front', ['toast', 'melon-pan']],
+    ['Remove', ['toast']],
+  ]) {
     await dispatchTouch('touchStart', await measureCenter(getPlacement(app, 'Melon Pan')));
     await expect(page.getByRole('menuitem')).toHaveCount(2);
     await dispatchTouch('touchEnd');
@@ -119,8 +122,8 @@ for (const [menuItem, expectedIds] of [
     await expect
       .poll(async () => (await app.queryRows('select id from placements order by z')).flat())
       .toEqual(expectedIds);
-  });
-}
+  }
+});
 
 test('a failed write is reported and shows the stored position', async ({ app, page }) => {
   await loadShelf(app);

@@ -18,19 +18,21 @@ import {
   measurePlacement,
   openShelf,
 } from '../support/shelf';
+import { setItemPhoto } from '../support/stored-photo';
+import { SMALL_VIEWPORT } from '../support/viewport';
+
+test.use({ viewport: SMALL_VIEWPORT });
 
 const BALL_AREA = { x: 0.7, y: 0.25, width: 0.375 };
 const WATERMARK_TEXT_AREA = { left: 1140, top: 1905, width: 390, height: 46 };
 
 /** Opens the shelf with a magenta cut-out, Ball, at `BALL_AREA`. */
 async function loadShelfWithBall(app) {
-  await app.loadLedger(createShelfLedger());
-  await app.recordPull(
-    { Series: 'Balls', 'Item name': 'Ball' },
-    await createTransparentImage().png().toBuffer(),
-  );
-  await app.queryRows(`insert into placements (id, shelf_id, item_id, x, y, scale, rotation, z)
-    select 'ball', 'shelf', id, 0.7, 0.25, 1.5, 0, 2 from items where name = 'Ball'`);
+  const ledger = createShelfLedger({ x: BALL_AREA.x, y: BALL_AREA.y, scale: 1.5 });
+  const items = ledger.items.map((item) => (item.id === 'i1' ? { ...item, name: 'Ball' } : item));
+  await app.loadLedger({ ...ledger, items });
+  const image = await createTransparentImage().png().toBuffer();
+  await setItemPhoto(app, 'Ball', 'photos/ball.png', image);
   await openShelf(app);
 }
 
@@ -125,7 +127,7 @@ test('a toy is drawn under the pointer during a drag', async ({ app, page }) => 
 test('a shelf looks the same at 320 and 430 points wide', async ({ app, page }) => {
   await loadShelfWithBall(app);
   for (const width of [320, 430]) {
-    await page.setViewportSize({ width, height: 932 });
+    await page.setViewportSize({ width, height: 1.9 * width });
     const canvasSize = { width: width - 16, height: (width - 16) * 1.25 };
     await expect
       .poll(() => getCanvas(app).boundingBox())

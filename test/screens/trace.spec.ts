@@ -1,7 +1,14 @@
 import sharp from 'sharp';
+import { createTouchDispatcher } from '../../scripts/touch';
 import { expect, test } from '../support/app';
 import { createGroupPhoto } from '../support/group-photo';
+import { createLedger } from '../support/ledger';
+import { setItemPhoto } from '../support/stored-photo';
+import { SMALL_VIEWPORT } from '../support/viewport';
 
+test.use({ viewport: SMALL_VIEWPORT });
+
+const PHOTO_PATH = 'photos/disc.jpg';
 const PHOTO_SIZE = 640;
 const CANVAS_PADDING = 16;
 // Where createGroupPhoto draws its discs.
@@ -32,17 +39,18 @@ async function dragThrough(page, ...photoPoints) {
 }
 
 function drawLoop(page, { x, y, radius }) {
-  const angles = Array.from({ length: 10 }, (_, index) => (index * Math.PI) / 5);
+  const angles = Array.from({ length: 6 }, (_, index) => (index * Math.PI) / 3);
   const points = angles.map((angle) => [
-    x + 1.3 * radius * Math.cos(angle),
-    y + 1.3 * radius * Math.sin(angle),
+    x + 1.45 * radius * Math.cos(angle),
+    y + 1.45 * radius * Math.sin(angle),
   ]);
   return dragThrough(page, ...points);
 }
 
 async function openItem(app) {
-  await app.recordPull({ Series: 'Discs' }, await createGroupPhoto(1));
-  await app.pressButtons(/Discs/, /Unnamed #1/);
+  await app.loadLedger(createLedger([{ name: 'Discs', pullCounts: { Red: 1 } }]));
+  await setItemPhoto(app, 'Red', PHOTO_PATH, await createGroupPhoto(1));
+  await app.pressButtons(/Discs/, /Red/);
 }
 
 async function traceItem(app) {
@@ -67,23 +75,14 @@ async function saveCutout(app) {
   return { width: info.width, height: info.height, pixels, getAlpha };
 }
 
-test('a loop gives the item a tightly cropped cut-out and keeps the original photo', async ({
-  app,
-}) => {
+test('a loop adds a tightly cropped cut-out with a clean edge to the photos', async ({ app }) => {
   await traceItem(app);
-  const originalFiles = await app.listFiles();
-  const { width, height, getAlpha } = await saveCutout(app);
+  const { width, height, pixels, getAlpha } = await saveCutout(app);
 
+  expect(await app.listFiles()).toContain(PHOTO_PATH);
   expect([getAlpha(0, 0), getAlpha(0.5, 0.5)]).toEqual([0, 255]);
   for (const length of [width, height]) expect(length).toBeCloseTo(2 * SINGLE_DISC.radius, -1);
-  expect(await app.listFiles()).toEqual(expect.arrayContaining(originalFiles));
-});
-
-test('the edge is anti-aliased and has no fringe of background', async ({ app }) => {
-  await traceItem(app);
-  const edgePixels = (await saveCutout(app)).pixels.filter(
-    ([, , , alpha]) => alpha > 32 && alpha < 255,
-  );
+  const edgePixels = pixels.filter(([, , , alpha]) => alpha > 32 && alpha < 255);
   expect(edgePixels.length).toBeGreaterThan(300);
   // The green channel is 27 on the disc and 228 on the table.
   expect(Math.max(...edgePixels.map(([, green]) => green))).toBeLessThan(50);
@@ -111,7 +110,7 @@ test('a brush lands under the pointer after zooming and moving', async ({ app, p
   await traceItem(app);
   await app.pressButtons('Zoom in');
   await app.pressButtons('Move');
-  await dragThrough(page, [320, 320], [322, 320], [370, 320], [420, 320]);
+  await dragThrough(page, [320, 320], [322, 320], [420, 320]);
   await app.pressButtons('Erase');
   await dragThrough(page, [320, 320]);
 
@@ -119,23 +118,19 @@ test('a brush lands under the pointer after zooming and moving', async ({ app, p
   expect([getAlpha(0.22, 0.5), getAlpha(0.5, 0.5)]).toEqual([0, 255]);
 });
 
-test('a pinch zooms and draws nothing', async ({ app, page, context }) => {
+test('a pinch zooms and draws nothing', async ({ app, page }) => {
   await openItem(app);
   await app.pressButtons('Trace a toy');
   await app.pressButtons('Keep');
   const [{ x, y }] = await toPagePoints(page, [[320, 320]]);
-  const session = await context.newCDPSession(page);
-  for (const [index, distance] of [20, 40, 60, 80, 100].entries()) {
-    const touchPoints = [
-      { x: x - distance, y },
-      { x: x + distance, y },
-    ];
-    await session.send('Input.dispatchTouchEvent', {
-      type: index === 0 ? 'touchStart' : 'touchMove',
-      touchPoints,
-    });
-  }
-  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  const dispatchTouch = await createTouchDispatcher(page);
+  const getFingers = (distance) => [
+    { x: x - distance, y },
+    { x: x + distance, y },
+  ];
+  await dispatchTouch('touchStart', ...getFingers(20));
+  for (const distance of [60, 100]) await dispatchTouch('touchMove', ...getFingers(distance));
+  await dispatchTouch('touchEnd');
 
   await expect(app.getButton('Zoom out')).toBeEnabled();
   await expect(app.getButton('Undo')).toBeDisabled();
@@ -151,7 +146,7 @@ test('closing after a loop asks before discarding', async ({ app }) => {
 
 test('a missing photo is reported', async ({ app, page }) => {
   await openItem(app);
-  await page.evaluate((path) => window.dev.deleteFile(path), (await app.listFiles())[0]);
+  await page.evaluate((path) => window.dev.deleteFile(path), PHOTO_PATH);
   await app.pressButtons('Trace a toy');
   await expect(app.getText(/^This photo is missing/)).toBeVisible();
 });
