@@ -1,5 +1,5 @@
 import { findComponents, type Mask, type RgbaImage } from '../../src/domain/tracing/raster';
-import type { SlicedTask } from '../../src/domain/tracing/sliced-task';
+import type { SlicedTask } from '../../src/domain/sliced-task';
 import type { Size } from '../../src/services';
 import { selectOpenSurface } from './background';
 import { type Deviation, measureDeviation } from './deviation';

@@ -1,13 +1,18 @@
-import { limitLongEdge } from '../../src/domain/geometry';
+import { getFrame, limitLongEdge } from '../../src/domain/geometry';
 import { extractContours } from '../../src/domain/tracing/contours';
-import { getPolygonArea, type Polygon, rasterizePolygons } from '../../src/domain/tracing/polygon';
+import {
+  getPolygonArea,
+  type Polygon,
+  rasterizePolygons,
+  transformContours,
+} from '../../src/domain/tracing/polygon';
 import type { RgbaImage } from '../../src/domain/tracing/raster';
-import { runSlicedTask, type SlicedTask } from '../../src/domain/tracing/sliced-task';
+import { runSlicedTask, type SlicedTask } from '../../src/domain/sliced-task';
 import type { Point } from '../../src/services';
 import { findCandidates } from './candidates';
 import { selectComponents } from './masks';
 import { type Cutout, renderCutout } from './matte';
-import { getFrame, refineContours, transformContours } from './outline';
+import { refineContours } from './outline';
 import { resampleRegion } from './resample';
 
 const WORKING_LONG_EDGE = 512;

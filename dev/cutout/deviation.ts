@@ -1,4 +1,4 @@
-import { clamp } from '../../src/domain/tracing/polygon';
+import { clamp } from '../../src/domain/geometry';
 import { listSelectedPixels } from '../../src/domain/tracing/raster';
 import {
   blurPlane,

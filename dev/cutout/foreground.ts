@@ -1,5 +1,5 @@
 import { buildPixelGraph, cutPixelGraph } from '../../src/domain/tracing/pixel-graph';
-import { clamp } from '../../src/domain/tracing/polygon';
+import { clamp } from '../../src/domain/geometry';
 import {
   createMask,
   findComponents,
@@ -7,7 +7,7 @@ import {
   type Mask,
   type RgbaImage,
 } from '../../src/domain/tracing/raster';
-import type { SlicedTask } from '../../src/domain/tracing/sliced-task';
+import type { SlicedTask } from '../../src/domain/sliced-task';
 import { addShadows } from './background';
 import type { Deviation } from './deviation';
 import { dilateMask, measureDistances, selectPixels } from './masks';

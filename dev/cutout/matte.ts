@@ -1,5 +1,5 @@
+import { clamp } from '../../src/domain/geometry';
 import {
-  clamp,
   expandRect,
   getBounds,
   type Polygon,

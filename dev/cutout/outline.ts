@@ -1,4 +1,4 @@
-import { limitLongEdge } from '../../src/domain/geometry';
+import { getFrame, limitLongEdge } from '../../src/domain/geometry';
 import { createColorScorer, fitColorModel } from '../../src/domain/tracing/color-model';
 import { extractContours } from '../../src/domain/tracing/contours';
 import { buildPixelGraph, cutPixelGraph } from '../../src/domain/tracing/pixel-graph';
@@ -7,10 +7,10 @@ import {
   getBounds,
   type Polygon,
   rasterizePolygons,
+  transformContours,
 } from '../../src/domain/tracing/polygon';
 import { listSelectedPixels, type Mask, type RgbaImage } from '../../src/domain/tracing/raster';
-import type { SlicedTask } from '../../src/domain/tracing/sliced-task';
-import type { Rect, Size } from '../../src/services';
+import type { SlicedTask } from '../../src/domain/sliced-task';
 import { measureDistances, selectPixels } from './masks';
 import { resampleRegion } from './resample';
 
@@ -28,20 +28,6 @@ const MIN_PART_RADIUS = 2;
 const RELATIVE_SMOOTHNESS = 2.5;
 const MAX_SMOOTHNESS = 28;
 const ITERATION_COUNT = 3;
-
-export function getFrame({ width, height }: Size): Rect {
-  return { x: 0, y: 0, width, height };
-}
-
-/** Applies to `contours` the scaling and translation that maps `source` onto `target`. */
-export function transformContours(contours: Polygon[], source: Rect, target: Rect): Polygon[] {
-  return contours.map((contour) =>
-    contour.map(({ x, y }) => ({
-      x: target.x + ((x - source.x) * target.width) / source.width,
-      y: target.y + ((y - source.y) * target.height) / source.height,
-    })),
-  );
-}
 
 /** Relabels a band along the edge of `mask` by the colours on each side of it. */
 function* refineMask(image: RgbaImage, mask: Mask): SlicedTask<void> {

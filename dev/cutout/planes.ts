@@ -1,4 +1,4 @@
-import { clamp } from '../../src/domain/tracing/polygon';
+import { clamp } from '../../src/domain/geometry';
 import type { RgbaImage } from '../../src/domain/tracing/raster';
 import type { Size } from '../../src/services';
 

@@ -5,7 +5,7 @@ import { listRarities } from '../../src/data/rarities';
 import { items, placements, pulls, series, shelves } from '../../src/data/schema';
 import { toNameColumns, toNoteColumns, toOptionalNameColumns } from '../../src/data/text-columns';
 
-export interface LedgerItem {
+interface LedgerItem {
   id: string;
   seriesId: string;
   name: string;

@@ -1,4 +1,5 @@
 import type { Point, Size } from '../services';
+import { clamp } from './geometry';
 import { MAX_PLACEMENT_SCALE, MIN_PLACEMENT_SCALE } from './limits';
 
 // Gestures call the functions marked 'worklet' on the UI thread.
@@ -33,11 +34,6 @@ export interface GestureSample {
   angle: number;
 }
 
-function clampValue(value: number, min: number, max: number): number {
-  'worklet';
-  return Math.min(Math.max(value, min), max);
-}
-
 export function rotatePoint({ x, y }: Point, angle: number): Point {
   'worklet';
   return {
@@ -55,9 +51,9 @@ export function getCenter(pose: Pose): Point {
 export function clampPose({ x, y, scale, rotation }: Pose): Pose {
   'worklet';
   return {
-    x: clampValue(x, 0, 1),
-    y: clampValue(y, 0, 1),
-    scale: clampValue(scale, MIN_PLACEMENT_SCALE, MAX_PLACEMENT_SCALE),
+    x: clamp(x, 0, 1),
+    y: clamp(y, 0, 1),
+    scale: clamp(scale, MIN_PLACEMENT_SCALE, MAX_PLACEMENT_SCALE),
     rotation:
       Math.abs(rotation) <= Math.PI ? rotation : Math.atan2(Math.sin(rotation), Math.cos(rotation)),
   };
@@ -70,7 +66,7 @@ export function transformPose(pose: Pose, start: GestureSample, end: GestureSamp
   const angle = isDrag ? 0 : end.angle - start.angle;
   const requestedScale = isDrag ? pose.scale : (pose.scale * end.radius) / start.radius;
   // The offset uses the clamped scale. Otherwise the toy would drift once it reaches a limit.
-  const scale = clampValue(requestedScale, MIN_PLACEMENT_SCALE, MAX_PLACEMENT_SCALE);
+  const scale = clamp(requestedScale, MIN_PLACEMENT_SCALE, MAX_PLACEMENT_SCALE);
   const center = getCenter(pose);
   const offset = rotatePoint(
     { x: center.x - start.focalPoint.x, y: center.y - start.focalPoint.y },

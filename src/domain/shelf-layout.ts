@@ -8,7 +8,7 @@ import { getBaseOffset, type ToyShape } from './toy-shape';
 export type ShelfBackground = { kind: 'preset'; ref: PresetKey } | { kind: 'photo'; ref: string };
 
 /** A position for one toy: `x` is its centre and `y` its base. */
-export interface Slot {
+interface Slot {
   x: number;
   y: number;
   scale: number;

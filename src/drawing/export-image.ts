@@ -5,17 +5,19 @@ import { renderImage } from './render-image';
 import { loadTypeface } from './typeface';
 import { drawWatermark } from './watermark';
 
-export interface ImageExport {
-  size: Size;
-  /** The canvas draws immediately, so an image can be disposed as soon as it has been drawn. */
-  draw(canvas: SkCanvas): Promise<void>;
+export interface ExportedPng extends Size {
+  bytes: Uint8Array;
 }
 
-/** Renders a PNG with the app's name in its bottom right corner. */
+/**
+ * Renders a PNG with the app's name in its bottom right corner. The canvas draws immediately, so
+ * `draw` can dispose an image as soon as it has drawn it.
+ */
 export async function renderExport(
   { files }: Services,
-  { size, draw }: ImageExport,
-): Promise<Uint8Array> {
+  size: Size,
+  draw: (canvas: SkCanvas) => Promise<void>,
+): Promise<ExportedPng> {
   const typeface = await loadTypeface(files);
   const image = await renderImage(size, async (canvas) => {
     await draw(canvas);
@@ -23,17 +25,18 @@ export async function renderExport(
   });
   const bytes = image.encodeToBytes();
   image.dispose();
-  return bytes;
+  return { ...size, bytes };
 }
 
+/** Rejects with `shareFailed` when either rendering or sharing fails. */
 export async function shareExport(
-  services: Services,
+  { sharing }: Services,
   fileName: string,
-  image: ImageExport,
+  pendingPng: Promise<ExportedPng>,
 ): Promise<void> {
   try {
-    const bytes = await renderExport(services, image);
-    await services.sharing.shareFile({ fileName, mimeType: 'image/png', bytes });
+    const { bytes } = await pendingPng;
+    await sharing.shareFile({ fileName, mimeType: 'image/png', bytes });
   } catch (cause) {
     throw new AppError('shareFailed', { cause });
   }

@@ -1,5 +1,5 @@
 import { Skia, type SkImage } from '@shopify/react-native-skia';
-import type { PhotoServices } from '../photos/encoding';
+import { type PhotoServices, THUMBNAIL_LONG_EDGE } from '../photos/encoding';
 import { restoreThumbnail } from '../photos/files';
 import { getThumbnailPath } from '../photos/paths';
 
@@ -11,12 +11,19 @@ export async function loadImage({ files }: PhotoServices, path: string): Promise
 }
 
 /** Like `loadImage`, for the photo's thumbnail, which it regenerates when missing. */
-export async function loadThumbnail(
-  services: PhotoServices,
-  photoPath: string,
-): Promise<SkImage | null> {
+async function loadThumbnail(services: PhotoServices, photoPath: string): Promise<SkImage | null> {
   const thumbnail = await loadImage(services, getThumbnailPath(photoPath));
   if (thumbnail) return thumbnail;
   const restoredPath = await restoreThumbnail(services, photoPath);
   return restoredPath === null ? null : loadImage(services, restoredPath);
+}
+
+/** Like `loadImage`, for the smaller of the photo's files whose long edge has `minLongEdge` pixels. */
+export async function loadPhoto(
+  services: PhotoServices,
+  photoPath: string,
+  minLongEdge: number,
+): Promise<SkImage | null> {
+  const image = minLongEdge > THUMBNAIL_LONG_EDGE ? await loadImage(services, photoPath) : null;
+  return image ?? loadThumbnail(services, photoPath);
 }

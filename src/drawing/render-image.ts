@@ -1,5 +1,5 @@
 import { type SkCanvas, Skia, type SkImage } from '@shopify/react-native-skia';
-import type { Size } from '../services';
+import type { Rect, Size } from '../services';
 
 /**
  * Renders on the CPU. A GPU surface would retain every image drawn on it until it is flushed, and
@@ -17,4 +17,17 @@ export async function renderImage(
   } finally {
     surface.dispose();
   }
+}
+
+/** Renders `region` of a drawing to an image of `size`. The caller disposes the image. */
+export function renderRegion(
+  region: Rect,
+  size: Size,
+  draw: (canvas: SkCanvas) => void | Promise<void>,
+): Promise<SkImage> {
+  return renderImage(size, (canvas) => {
+    canvas.scale(size.width / region.width, size.height / region.height);
+    canvas.translate(-region.x, -region.y);
+    return draw(canvas);
+  });
 }

@@ -6,7 +6,7 @@ import { ARCS_PER_NODE, findMinimumCut, NO_NODE } from '../../src/domain/tracing
 import { buildPixelGraph } from '../../src/domain/tracing/pixel-graph';
 import { rasterizePolygons } from '../../src/domain/tracing/polygon';
 import { createMask, findVisibleBounds } from '../../src/domain/tracing/raster';
-import { runSlicedTask } from '../../src/domain/tracing/sliced-task';
+import { runSlicedTask } from '../../src/domain/sliced-task';
 import { traceLoop } from '../../src/domain/tracing/trace-loop';
 
 const SIZE = { width: 300, height: 300 };

@@ -1,6 +1,6 @@
-import { clamp } from './polygon';
+import { clamp } from '../geometry';
 import type { RgbaImage } from './raster';
-import type { SlicedTask } from './sliced-task';
+import type { SlicedTask } from '../sliced-task';
 
 /** A symmetric 3 × 3 matrix over red, green and blue. */
 type ColorMatrix = Record<'rr' | 'gg' | 'bb' | 'rg' | 'rb' | 'gb', number>;

@@ -1,7 +1,7 @@
 import type { Size } from '../../services';
 import { getPolygonArea, type Polygon } from './polygon';
 import type { Mask } from './raster';
-import type { SlicedTask } from './sliced-task';
+import type { SlicedTask } from '../sliced-task';
 
 const MIN_CONTOUR_AREA = 40;
 const SMOOTHING_WEIGHTS = [1, 2, 3, 4, 5, 6, 7, 6, 5, 4, 3, 2, 1].map((weight) => weight / 49);

@@ -1,7 +1,7 @@
 import { measureContrast } from './contrast';
-import { clamp } from './polygon';
+import { clamp } from '../geometry';
 import type { Mask, RgbaImage } from './raster';
-import type { SlicedTask } from './sliced-task';
+import type { SlicedTask } from '../sliced-task';
 
 // Both are fractions of the loop's radius. The gap is between the loop and the toy.
 const TYPICAL_GAP = 0.17;

@@ -1,4 +1,4 @@
-import type { SlicedTask } from './sliced-task';
+import type { SlicedTask } from '../sliced-task';
 
 /**
  * Arc `node * ARCS_PER_NODE + direction` leaves `node`. Directions come in opposite pairs, so
@@ -76,7 +76,7 @@ function createSearch({ arcHeads, arcCapacities, terminalCapacities }: FlowGraph
   return search;
 }
 
-function getReverseArc(arc: number, head: number): number {
+export function getReverseArc(arc: number, head: number): number {
   return head * ARCS_PER_NODE + ((arc % ARCS_PER_NODE) ^ 1);
 }
 

@@ -1,8 +1,8 @@
 import type { PixelScorer } from './color-model';
 import { measureContrast } from './contrast';
-import { ARCS_PER_NODE, findMinimumCut, type FlowGraph, NO_NODE } from './max-flow';
+import { ARCS_PER_NODE, findMinimumCut, type FlowGraph, getReverseArc, NO_NODE } from './max-flow';
 import type { Mask, RgbaImage } from './raster';
-import type { SlicedTask } from './sliced-task';
+import type { SlicedTask } from '../sliced-task';
 
 /** A graph with one node per undecided pixel, whose minimum cut is the toy's edge. */
 interface PixelGraph extends FlowGraph {
@@ -75,7 +75,7 @@ export function* buildPixelGraph(
         continue;
       }
       const arc = node * ARCS_PER_NODE + direction;
-      const reverseArc = neighbor * ARCS_PER_NODE + (direction ^ 1);
+      const reverseArc = getReverseArc(arc, neighbor);
       arcHeads[arc] = neighbor;
       arcHeads[reverseArc] = node;
       arcCapacities[arc] = capacity;

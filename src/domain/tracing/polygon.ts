@@ -1,4 +1,5 @@
 import type { Point, Rect, Size } from '../../services';
+import { clamp } from '../geometry';
 import { createMask, type Mask } from './raster';
 
 /** Closed: the last point connects to the first. */
@@ -7,12 +8,6 @@ export type Polygon = Point[];
 interface Crossing {
   column: number;
   direction: number;
-}
-
-export function clamp(value: number, minimum: number, maximum: number): number {
-  'worklet';
-  if (value < minimum) return minimum;
-  return value > maximum ? maximum : value;
 }
 
 export function getPolygonArea(polygon: Polygon): number {
@@ -46,6 +41,16 @@ export function expandRect(rect: Rect, margin: number, frame: Size): Rect {
     width: clamp(Math.ceil(rect.x + rect.width + margin), 0, frame.width) - x,
     height: clamp(Math.ceil(rect.y + rect.height + margin), 0, frame.height) - y,
   };
+}
+
+/** Applies to `contours` the scaling and translation that maps `source` onto `target`. */
+export function transformContours(contours: Polygon[], source: Rect, target: Rect): Polygon[] {
+  return contours.map((contour) =>
+    contour.map(({ x, y }) => ({
+      x: target.x + ((x - source.x) * target.width) / source.width,
+      y: target.y + ((y - source.y) * target.height) / source.height,
+    })),
+  );
 }
 
 /** Selects the pixels whose centres are inside `polygons`, by the non-zero winding rule. */

@@ -1,7 +1,7 @@
 import { createColorScorer, fitColorModel } from './color-model';
 import { buildPixelGraph, cutPixelGraph } from './pixel-graph';
 import { createMask, listSelectedPixels, type Mask, type RgbaImage } from './raster';
-import type { SlicedTask } from './sliced-task';
+import type { SlicedTask } from '../sliced-task';
 
 const SMOOTHNESS = 30;
 

@@ -8,7 +8,7 @@ import {
   type Mask,
   type RgbaImage,
 } from './raster';
-import type { SlicedTask } from './sliced-task';
+import type { SlicedTask } from '../sliced-task';
 
 /** Leans to the background, so that the toy's mixture does not learn the gaps between its limbs. */
 const FIRST_CUT_BIAS = -1;

@@ -1,10 +1,17 @@
 import type { Rect, Size } from '../../services';
+import { getFrame } from '../geometry';
 import { extractContours } from './contours';
-import { expandRect, getBounds, type Polygon, rasterizePolygons } from './polygon';
+import {
+  expandRect,
+  getBounds,
+  type Polygon,
+  rasterizePolygons,
+  transformContours,
+} from './polygon';
 import { downsampleImage, type RgbaImage } from './raster';
 import { refineEdge } from './refine-edge';
 import { segmentLoop } from './segment-loop';
-import { runSlicedTask, type SlicedTask } from './sliced-task';
+import { runSlicedTask, type SlicedTask } from '../sliced-task';
 
 export interface TraceablePhoto extends Size {
   /** Returns the pixels of `region`, resampled to `size`. */
@@ -44,19 +51,11 @@ function getCoarseSize({ width, height }: Size): Size {
 function* findContours(image: RgbaImage, region: Rect, loop: Polygon): SlicedTask<Polygon[]> {
   const coarseImage = downsampleImage(image, REFINEMENT_FACTOR);
   yield;
-  const coarseLoop = loop.map(({ x, y }) => ({
-    x: ((x - region.x) * coarseImage.width) / region.width,
-    y: ((y - region.y) * coarseImage.height) / region.height,
-  }));
-  const coarseMask = yield* segmentLoop(coarseImage, rasterizePolygons([coarseLoop], coarseImage));
+  const coarseLoops = transformContours([loop], region, getFrame(coarseImage));
+  const coarseMask = yield* segmentLoop(coarseImage, rasterizePolygons(coarseLoops, coarseImage));
   yield;
   const contours = yield* extractContours(yield* refineEdge(image, coarseImage, coarseMask));
-  return contours.map((contour) =>
-    contour.map(({ x, y }) => ({
-      x: region.x + (x * region.width) / image.width,
-      y: region.y + (y * region.height) / image.height,
-    })),
-  );
+  return transformContours(contours, getFrame(image), region);
 }
 
 /**

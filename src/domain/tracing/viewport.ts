@@ -1,5 +1,5 @@
 import type { Point, Size } from '../../services';
-import { clamp } from './polygon';
+import { clamp } from '../geometry';
 
 export const MIN_ZOOM = 1;
 export const MAX_ZOOM = 8;

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { PixelRatio, StyleSheet, View } from 'react-native';
 import type { ShelfScene } from '../../data/placements';
 import { SHELF_ASPECT_RATIO } from '../../domain/placement';
+import { yieldToEventLoop } from '../../domain/sliced-task';
 import { useServices } from '../../ui/contexts';
 import { useAppTheme } from '../../ui/theme';
 import { importShelfImage } from './rendering/lazy-rendering';
@@ -33,13 +34,14 @@ export function ShelfThumbnail({ scene, nominalWidth }: ShelfThumbnailProps): Re
       ? ({ signal }) =>
           enqueueRendering(async () => {
             const { renderThumbnail } = await importShelfImage(services);
-            // Yields to the event loop, so that input is handled between thumbnails.
-            await new Promise((resolve) => setTimeout(resolve));
+            await yieldToEventLoop();
             return signal.aborted ? null : renderThumbnail(services, scene, pixelWidth);
           })
       : skipToken,
     staleTime: 'static',
     gcTime: CACHE_DURATION_MS,
+    // A failure leaves this cell blank instead of replacing the app with the failure screen.
+    throwOnError: false,
   });
 
   return (

@@ -1,7 +1,5 @@
 import {
-  AlphaType,
   BlendMode,
-  ColorType,
   FilterMode,
   MipmapMode,
   type SkCanvas,
@@ -10,13 +8,15 @@ import {
   type SkImageFilter,
   TileMode,
 } from '@shopify/react-native-skia';
-import { findVisibleBounds, type RgbaImage } from '../../domain/tracing/raster';
+import { findVisibleBounds } from '../../domain/tracing/raster';
 import type { TraceablePhoto } from '../../domain/tracing/trace-loop';
 import { getToyBounds, type TracedToy } from '../../domain/tracing/traced-toys';
-import type { Rect, Size } from '../../services';
+import { getImageSize, readRgbaImage } from '../../drawing/pixels';
+import { renderRegion } from '../../drawing/render-image';
+import type { Rect } from '../../services';
 import { drawToyMask } from './draw-mask';
 
-export interface Cutout {
+interface Cutout {
   png: Uint8Array;
   /** The part of the photo that `png` covers, in pixels. */
   region: Rect;
@@ -33,42 +33,11 @@ const ALPHA_GAIN_MATRIX = [
   [0, 0, 0, 20, -0.5],
 ].flat();
 
-/** Renders `region` of a drawing in photo pixels to an image of `size`. The caller disposes it. */
-function renderRegion(region: Rect, size: Size, draw: (canvas: SkCanvas) => void): SkImage {
-  const surface = Skia.Surface.Make(size.width, size.height);
-  if (!surface) throw new Error(`Cannot allocate a ${size.width} × ${size.height} surface`);
-  const canvas = surface.getCanvas();
-  canvas.clear(Skia.Color('transparent'));
-  canvas.scale(size.width / region.width, size.height / region.height);
-  canvas.translate(-region.x, -region.y);
-  draw(canvas);
-  const image = surface.makeImageSnapshot();
-  surface.dispose();
-  return image;
-}
-
-export function getImageSize(image: SkImage): Size {
-  return { width: image.width(), height: image.height() };
-}
-
-function readRgbaImage(image: SkImage): RgbaImage {
-  const size = getImageSize(image);
-  const data = image.readPixels(0, 0, {
-    ...size,
-    colorType: ColorType.RGBA_8888,
-    alphaType: AlphaType.Premul,
-  });
-  if (!(data instanceof Uint8Array)) {
-    throw new Error(`Cannot read the pixels of a ${size.width} × ${size.height} image`);
-  }
-  return { ...size, data };
-}
-
 export function toTraceablePhoto(photo: SkImage): TraceablePhoto {
   return {
     ...getImageSize(photo),
     async readRegion(region, size) {
-      const image = renderRegion(region, size, (canvas) => {
+      const image = await renderRegion(region, size, (canvas) => {
         canvas.clear(Skia.Color(TRANSPARENCY_COLOR));
         canvas.drawImageOptions(photo, 0, 0, FilterMode.Linear, MipmapMode.Linear);
       });
@@ -118,14 +87,14 @@ function drawCutout(canvas: SkCanvas, photo: SkImage, toy: TracedToy): void {
 }
 
 /** Renders `toy` at the photo's resolution, tightly cropped. Returns null when all of it is erased. */
-export function renderCutout(photo: SkImage, toy: TracedToy): Cutout | null {
+export async function renderCutout(photo: SkImage, toy: TracedToy): Promise<Cutout | null> {
   const bounds = getToyBounds(toy, getImageSize(photo));
   if (bounds.width === 0 || bounds.height === 0) return null;
-  const uncropped = renderRegion(bounds, bounds, (canvas) => drawCutout(canvas, photo, toy));
+  const uncropped = await renderRegion(bounds, bounds, (canvas) => drawCutout(canvas, photo, toy));
   try {
     const crop = findVisibleBounds(readRgbaImage(uncropped));
     if (!crop) return null;
-    const cropped = renderRegion(crop, crop, (canvas) => canvas.drawImage(uncropped, 0, 0));
+    const cropped = await renderRegion(crop, crop, (canvas) => canvas.drawImage(uncropped, 0, 0));
     const png = cropped.encodeToBytes();
     cropped.dispose();
     return { png, region: { ...crop, x: bounds.x + crop.x, y: bounds.y + crop.y } };

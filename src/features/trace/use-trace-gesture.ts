@@ -5,7 +5,7 @@ import { panViewport, toPhotoPoint, zoomViewport } from '../../domain/tracing/vi
 import type { Point } from '../../services';
 import type { ViewportControls } from './use-viewport';
 
-export interface TraceGesture {
+interface TraceGesture {
   gesture: ComposedGesture;
   /** The line under the finger, in photo pixels. Empty unless the user is drawing. */
   activePoints: SharedValue<Point[]>;

@@ -2,19 +2,12 @@ import type { SkImage } from '@shopify/react-native-skia';
 import { deleteSourceFiles } from '../../data/staging';
 import type { Store } from '../../data/store';
 import { AppError } from '../../domain/errors';
-import { yieldToEventLoop } from '../../domain/tracing/sliced-task';
+import { normalizeRect } from '../../domain/geometry';
+import { yieldToEventLoop } from '../../domain/sliced-task';
 import type { TracedToy } from '../../domain/tracing/traced-toys';
-import type { Rect, Size, Subject } from '../../services';
-import { getImageSize, renderCutout } from './render-cutout';
-
-function toFractions(region: Rect, { width, height }: Size): Rect {
-  return {
-    x: region.x / width,
-    y: region.y / height,
-    width: region.width / width,
-    height: region.height / height,
-  };
-}
+import { getImageSize } from '../../drawing/pixels';
+import type { Subject } from '../../services';
+import { renderCutout } from './render-cutout';
 
 /** Writes each toy that is not wholly erased to a temporary PNG. A failure leaves no file behind. */
 export async function writeSubjects(
@@ -26,13 +19,13 @@ export async function writeSubjects(
   try {
     for (const toy of toys) {
       await yieldToEventLoop();
-      const cutout = renderCutout(photo, toy);
+      const cutout = await renderCutout(photo, toy);
       if (!cutout) continue;
       subjects.push({
         uri: await store.services.files.writeTemporaryFile('traced.png', cutout.png),
         width: cutout.region.width,
         height: cutout.region.height,
-        bounds: toFractions(cutout.region, getImageSize(photo)),
+        bounds: normalizeRect(cutout.region, getImageSize(photo)),
       });
     }
     return subjects;

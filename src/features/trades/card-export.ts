@@ -12,8 +12,8 @@ async function importCardImage(services: Services): Promise<typeof CardImage> {
 
 /** Renders the card to a temporary PNG. The caller deletes the file. */
 export async function writeCardPreview(services: Services, card: TradeCard): Promise<SourcePhoto> {
-  const { renderCard } = await importCardImage(services);
-  const { size, bytes } = await renderCard(services, card);
+  const { loadCardPng } = await importCardImage(services);
+  const { bytes, ...size } = await loadCardPng(services, card);
   return { ...size, uri: await services.files.writeTemporaryFile(FILE_NAME, bytes) };
 }
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Surface } from 'react-native-paper';
-import { clamp } from 'react-native-reanimated';
+import { clamp } from '../../../domain/geometry';
 import type { Point } from '../../../services';
 import { radius, spacing } from '../../../ui/theme';
 import { MenuItems, type MenuItemsProps } from '../menu-items';

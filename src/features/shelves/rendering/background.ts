@@ -1,16 +1,17 @@
 import { type SkCanvas, Skia, type SkImage } from '@shopify/react-native-skia';
-import { SHELF_SIZE } from '../../../domain/placement';
+import { fitRect, getFrame } from '../../../domain/geometry';
+import { SHELF_ASPECT_RATIO, SHELF_SIZE } from '../../../domain/placement';
 import type { ShelfBackground } from '../../../domain/shelf-layout';
 import { PRESET_KEYS } from '../../../domain/shelf-presets';
-import { loadImage, loadThumbnail } from '../../../drawing/load-image';
-import { renderImage } from '../../../drawing/render-image';
+import { drawScaledImage } from '../../../drawing/draw-image';
+import { loadPhoto } from '../../../drawing/load-image';
+import { getImageSize } from '../../../drawing/pixels';
+import { renderRegion } from '../../../drawing/render-image';
 import type { PhotoServices } from '../../../photos/encoding';
-import type { Rect } from '../../../services';
 import { brandColors } from '../../../ui/theme';
 import { drawPreset } from '../presets/draw-preset';
-import { drawScaledImage } from './raster';
 
-export const SHELF_RECT: Rect = { x: 0, y: 0, ...SHELF_SIZE };
+export const SHELF_RECT = getFrame(SHELF_SIZE);
 
 // 20 MB at four bytes a pixel.
 const MAX_CACHED_PIXELS = 5_000_000;
@@ -23,14 +24,8 @@ export function renderShelfImage(
   pixelWidth: number,
   draw: (canvas: SkCanvas) => Promise<void>,
 ): Promise<SkImage> {
-  const scale = pixelWidth / SHELF_SIZE.width;
-  return renderImage(
-    { width: pixelWidth, height: Math.floor(SHELF_SIZE.height * scale) },
-    (canvas) => {
-      canvas.scale(scale, scale);
-      return draw(canvas);
-    },
-  );
+  const size = { width: pixelWidth, height: Math.round(pixelWidth / SHELF_ASPECT_RATIO) };
+  return renderRegion(SHELF_RECT, size, draw);
 }
 
 /** A photo is centred and cropped to the canvas. The default preset replaces a missing photo. */
@@ -40,20 +35,12 @@ export async function drawBackground(
   { kind, ref }: ShelfBackground,
 ): Promise<void> {
   if (kind === 'preset') return drawPreset(canvas, ref);
-  const image = (await loadImage(services, ref)) ?? (await loadThumbnail(services, ref));
+  const image = await loadPhoto(services, ref, SHELF_SIZE.height);
   if (!image) return drawPreset(canvas, PRESET_KEYS[0]);
 
-  const scale = Math.max(SHELF_SIZE.width / image.width(), SHELF_SIZE.height / image.height());
-  const width = image.width() * scale;
-  const height = image.height() * scale;
   // The photo can have transparent pixels.
   canvas.clear(Skia.Color(brandColors.cream));
-  drawScaledImage(canvas, image, {
-    x: (SHELF_SIZE.width - width) / 2,
-    y: (SHELF_SIZE.height - height) / 2,
-    width,
-    height,
-  });
+  drawScaledImage(canvas, image, fitRect(getImageSize(image), SHELF_RECT, 'cover'));
   image.dispose();
 }
 

@@ -1,14 +1,16 @@
 import { type SkCanvas, Skia, type SkImage } from '@shopify/react-native-skia';
+import { getCenteredRect, insetRect, scaleSize } from '../../../domain/geometry';
 import { getCenter, type Pose, TOY_EDGE } from '../../../domain/placement';
 import { SHADOW_MARGIN } from '../../../domain/sprite-budget';
 import { DEFAULT_SHAPE } from '../../../domain/toy-shape';
 import { drawCapsule } from '../../../drawing/capsule';
-import { loadImage, loadThumbnail } from '../../../drawing/load-image';
+import { drawScaledImage } from '../../../drawing/draw-image';
+import { loadPhoto } from '../../../drawing/load-image';
+import { renderRegion } from '../../../drawing/render-image';
 import { fillRect } from '../../../drawing/shapes';
-import { type PhotoServices, THUMBNAIL_LONG_EDGE } from '../../../photos/encoding';
+import type { PhotoServices } from '../../../photos/encoding';
 import { isCutoutPath } from '../../../photos/paths';
 import type { Rect, Size } from '../../../services';
-import { drawScaledImage, getCenteredRect } from './raster';
 
 /** A decoded photo. `image` is null when its files are missing. */
 export interface ToyPhoto {
@@ -16,7 +18,7 @@ export interface ToyPhoto {
   isCutout: boolean;
 }
 
-const SHADOW = { offsetX: 5, offsetY: 8, sigma: 11, color: '#24140A66' };
+const SHADOW = { offsetX: 5, offsetY: 8, sigma: 11, color: '#24140A66', pixelsPerUnit: 0.15 };
 const PLACEHOLDER_COLOR = '#B5A99F';
 const FRAME_WIDTH = 32;
 /** The frame, its bevel, the mat's shadow, the mat and its cut edge, from the outside in. */
@@ -35,8 +37,7 @@ export async function withToyPhoto<Result>(
   resolution: number,
   callback: (photo: ToyPhoto) => Result | Promise<Result>,
 ): Promise<Result> {
-  const fullImage = resolution > THUMBNAIL_LONG_EDGE ? await loadImage(services, photoPath) : null;
-  const image = fullImage ?? (await loadThumbnail(services, photoPath));
+  const image = await loadPhoto(services, photoPath, resolution);
   try {
     return await callback({ image, isCutout: isCutoutPath(photoPath) });
   } finally {
@@ -52,12 +53,14 @@ export function getToySize({ image, isCutout }: ToyPhoto): Size {
   return { width: image.width() * scale + border, height: image.height() * scale + border };
 }
 
-function getInsetRect({ width, height }: Size, inset: number): Rect {
-  return getCenteredRect({ width: width - 2 * inset, height: height - 2 * inset });
-}
-
-function drawShadow(canvas: SkCanvas, size: Size, drawSilhouette: () => void): void {
-  const { offsetX, offsetY, sigma, color } = SHADOW;
+/** Blurs a small copy of the silhouette and enlarges it, because a shadow has no fine detail. */
+async function drawShadow(
+  canvas: SkCanvas,
+  bounds: Rect,
+  drawSilhouette: (canvas: SkCanvas) => void,
+): Promise<void> {
+  const { offsetX, offsetY, sigma, color, pixelsPerUnit } = SHADOW;
+  const region = insetRect(bounds, -SHADOW_MARGIN);
   const filter = Skia.ImageFilter.MakeDropShadowOnly(
     offsetX,
     offsetY,
@@ -67,33 +70,38 @@ function drawShadow(canvas: SkCanvas, size: Size, drawSilhouette: () => void): v
   );
   const paint = Skia.Paint();
   paint.setImageFilter(filter);
-  canvas.saveLayer(paint, getInsetRect(size, -SHADOW_MARGIN));
-  drawSilhouette();
-  canvas.restore();
+  const shadow = await renderRegion(region, scaleSize(region, pixelsPerUnit), (shadowCanvas) => {
+    shadowCanvas.saveLayer(paint);
+    drawSilhouette(shadowCanvas);
+    shadowCanvas.restore();
+  });
+  drawScaledImage(canvas, shadow, region);
+  shadow.dispose();
   paint.dispose();
   filter.dispose();
 }
 
-function drawFrame(canvas: SkCanvas, size: Size): void {
+function drawFrame(canvas: SkCanvas, bounds: Rect): void {
   for (const { inset, color } of FRAME_LAYERS) {
-    const { x, y, width, height } = getInsetRect(size, inset);
+    const { x, y, width, height } = insetRect(bounds, inset);
     fillRect(canvas, [x, y, width, height], color, 3);
   }
 }
 
 /** Draws a toy at scale 1, centred on the origin. */
-export function drawToy(canvas: SkCanvas, photo: ToyPhoto): void {
+export async function drawToy(canvas: SkCanvas, photo: ToyPhoto): Promise<void> {
   const { image, isCutout } = photo;
-  const size = getToySize(photo);
-  if (!image) {
-    drawCapsule(canvas, { x: 0, y: 0 }, TOY_EDGE / 2, PLACEHOLDER_COLOR);
-  } else if (isCutout) {
-    drawShadow(canvas, size, () => drawScaledImage(canvas, image, getCenteredRect(size)));
-    drawScaledImage(canvas, image, getCenteredRect(size));
+  if (!image) return drawCapsule(canvas, { x: 0, y: 0 }, TOY_EDGE / 2, PLACEHOLDER_COLOR);
+  const bounds = getCenteredRect(getToySize(photo));
+  if (isCutout) {
+    await drawShadow(canvas, bounds, (shadowCanvas) =>
+      drawScaledImage(shadowCanvas, image, bounds),
+    );
+    drawScaledImage(canvas, image, bounds);
   } else {
-    drawShadow(canvas, size, () => drawFrame(canvas, size));
-    drawFrame(canvas, size);
-    drawScaledImage(canvas, image, getInsetRect(size, FRAME_WIDTH));
+    await drawShadow(canvas, bounds, (shadowCanvas) => drawFrame(shadowCanvas, bounds));
+    drawFrame(canvas, bounds);
+    drawScaledImage(canvas, image, insetRect(bounds, FRAME_WIDTH));
   }
 }
 

@@ -1,16 +1,17 @@
-import { ImageFormat, type SkCanvas } from '@shopify/react-native-skia';
+import { FilterMode, ImageFormat, type SkCanvas } from '@shopify/react-native-skia';
 import type { PlacedItem, ShelfScene } from '../../../data/placements';
 import { SHELF_SIZE } from '../../../domain/placement';
 import { getToyResolution } from '../../../domain/sprite-budget';
-import { shareExport } from '../../../drawing/export-image';
+import { drawScaledImage } from '../../../drawing/draw-image';
+import { renderExport, shareExport } from '../../../drawing/export-image';
+import { isCutoutPath } from '../../../photos/paths';
 import type { Services } from '../../../services';
 import { drawBackground, loadBackgroundImage, renderShelfImage, SHELF_RECT } from './background';
 import { applyPose, drawToy, withToyPhoto } from './draw-toy';
-import { drawScaledImage } from './raster';
 
 const THUMBNAIL_JPEG_QUALITY = 90;
-// A toy is decoded with at least this many source pixels per output pixel, to stay sharp.
-const OVERSAMPLING = 2;
+// Source pixels per output pixel. A JPEG thumbnail has lost detail that a cut-out's PNG keeps.
+const JPEG_OVERSAMPLING = 2;
 
 /** Holds one decoded photo at a time. */
 async function drawPlacements(
@@ -20,11 +21,12 @@ async function drawPlacements(
   pixelWidth: number,
 ): Promise<void> {
   for (const placement of placements) {
-    const resolution = getToyResolution(placement.scale, pixelWidth) * OVERSAMPLING;
-    await withToyPhoto(services, placement.photoPath, resolution, (photo) => {
+    const oversampling = isCutoutPath(placement.photoPath) ? 1 : JPEG_OVERSAMPLING;
+    const resolution = getToyResolution(placement.scale, pixelWidth) * oversampling;
+    await withToyPhoto(services, placement.photoPath, resolution, async (photo) => {
       canvas.save();
       applyPose(canvas, placement);
-      drawToy(canvas, photo);
+      await drawToy(canvas, photo);
       canvas.restore();
     });
   }
@@ -38,7 +40,8 @@ export async function renderThumbnail(
 ): Promise<string> {
   const backgroundImage = await loadBackgroundImage(services, background, pixelWidth);
   const image = await renderShelfImage(pixelWidth, (canvas) => {
-    drawScaledImage(canvas, backgroundImage, SHELF_RECT);
+    // Both images have the same size, so no pixel needs interpolation.
+    drawScaledImage(canvas, backgroundImage, SHELF_RECT, FilterMode.Nearest);
     return drawPlacements(canvas, services, placements, pixelWidth);
   });
   const base64 = image.encodeToBase64(ImageFormat.JPEG, THUMBNAIL_JPEG_QUALITY);
@@ -47,11 +50,9 @@ export async function renderThumbnail(
 }
 
 export function shareShelfImage(services: Services, scene: ShelfScene): Promise<void> {
-  return shareExport(services, 'gacha-shelf.png', {
-    size: SHELF_SIZE,
-    async draw(canvas) {
-      await drawBackground(canvas, services, scene.background);
-      await drawPlacements(canvas, services, scene.placements, SHELF_SIZE.width);
-    },
+  const pendingPng = renderExport(services, SHELF_SIZE, async (canvas) => {
+    await drawBackground(canvas, services, scene.background);
+    await drawPlacements(canvas, services, scene.placements, SHELF_SIZE.width);
   });
+  return shareExport(services, 'gacha-shelf.png', pendingPng);
 }

@@ -6,14 +6,16 @@ import {
   type SkPicture,
 } from '@shopify/react-native-skia';
 import type { PlacedItem } from '../../../data/placements';
+import { getCenteredRect, getFrame, insetRect, scaleSize } from '../../../domain/geometry';
 import { TOY_EDGE } from '../../../domain/placement';
 import { SHADOW_MARGIN } from '../../../domain/sprite-budget';
 import { MASK_RESOLUTION, type ToyShape } from '../../../domain/toy-shape';
-import { renderImage } from '../../../drawing/render-image';
+import { drawScaledImage } from '../../../drawing/draw-image';
+import { readRgbaImage } from '../../../drawing/pixels';
+import { renderImage, renderRegion } from '../../../drawing/render-image';
 import type { PhotoServices } from '../../../photos/encoding';
 import type { Rect } from '../../../services';
 import { applyPose, drawToy, getToySize, type ToyPhoto, withToyPhoto } from './draw-toy';
-import { drawScaledImage, getCenteredRect } from './raster';
 
 /** A toy rendered once with its shadow or frame, so that a frame only has to copy it. */
 interface Sprite {
@@ -43,26 +45,20 @@ async function measureShape(photo: ToyPhoto): Promise<ToyShape> {
   if (!image || !isCutout) return { ...getToySize(photo), mask: null };
   const bounds = { x: 0, y: 0, width: MASK_RESOLUTION, height: MASK_RESOLUTION };
   const maskImage = await renderImage(bounds, (canvas) => drawScaledImage(canvas, image, bounds));
-  const pixels = maskImage.readPixels();
+  const { data } = readRgbaImage(maskImage);
   maskImage.dispose();
   const cells = Array.from({ length: MASK_RESOLUTION ** 2 }, (_, index) =>
-    (pixels?.[index * 4 + 3] ?? 0) >= MIN_OPAQUE_ALPHA ? '1' : '0',
+    data[index * 4 + 3]! >= MIN_OPAQUE_ALPHA ? '1' : '0',
   );
   return { ...getToySize(photo), mask: cells.join('') };
 }
 
 async function renderSprite(photo: ToyPhoto, resolution: number): Promise<Sprite> {
   const shape = await measureShape(photo);
-  const scale = resolution / TOY_EDGE;
-  const width = Math.ceil((shape.width + 2 * SHADOW_MARGIN) * scale);
-  const height = Math.ceil((shape.height + 2 * SHADOW_MARGIN) * scale);
-  const image = await renderImage({ width, height }, (canvas) => {
-    canvas.translate(width / 2, height / 2);
-    canvas.scale(scale, scale);
-    drawToy(canvas, photo);
-  });
-  const destination = getCenteredRect({ width: width / scale, height: height / scale });
-  return { image, source: { x: 0, y: 0, width, height }, destination, resolution, shape };
+  const destination = insetRect(getCenteredRect(shape), -SHADOW_MARGIN);
+  const size = scaleSize(destination, resolution / TOY_EDGE);
+  const image = await renderRegion(destination, size, (canvas) => drawToy(canvas, photo));
+  return { image, source: getFrame(size), destination, resolution, shape };
 }
 
 export function getCachedSprites(): SpritesByPath {

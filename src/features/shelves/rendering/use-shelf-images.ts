@@ -12,7 +12,7 @@ import { getCachedSprites, loadSprite, retainSprites, type SpritesByPath } from 
 const MAX_PIXEL_WIDTH = 1200;
 // With the header and the footer on screen, the canvas is never wider than this part of the height.
 const MAX_WIDTH_TO_WINDOW_HEIGHT = 0.6;
-const SPRITES_PER_RENDER = 12;
+const FIRST_BATCH_SIZE = 12;
 
 /** It depends on the window alone, so that the editor and the background picker share images. */
 function useCanvasPixelWidth(): number {
@@ -52,10 +52,14 @@ export function useSprites(placements: PlacedItem[]): SpritesByPath {
     let isCancelled = false;
     async function loadSprites(): Promise<void> {
       const requests = retainSprites(selectSpriteResolutions(placements, pixelWidth));
+      // Each batch redraws every toy loaded so far, so the batches double in size.
+      let batchEnd = FIRST_BATCH_SIZE;
       for (const [index, [photoPath, resolution]] of requests.entries()) {
         await loadSprite(services, photoPath, resolution);
         if (isCancelled) return;
-        if ((index + 1) % SPRITES_PER_RENDER === 0) setSprites(getCachedSprites());
+        if (index + 1 < batchEnd) continue;
+        setSprites(getCachedSprites());
+        batchEnd *= 2;
       }
       setSprites(getCachedSprites());
     }

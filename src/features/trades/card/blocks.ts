@@ -74,7 +74,10 @@ export function createBox(child: Block, style: BoxStyle): Block {
     height,
     draw(canvas, x, y) {
       if (shadowOffset) {
-        fillRect(canvas, [x, y + shadowOffset, width, height], cardColors.shadow, cornerRadius);
+        // The box hides the rest of its shadow, and blending is slow.
+        const shadowHeight = Math.min(height, 2 * cornerRadius + shadowOffset);
+        const shadowY = y + height + shadowOffset - shadowHeight;
+        fillRect(canvas, [x, shadowY, width, shadowHeight], cardColors.shadow, cornerRadius);
       }
       fillRect(canvas, [x, y, width, height], color, cornerRadius);
       return child.draw(canvas, x + paddingX, y + paddingY);

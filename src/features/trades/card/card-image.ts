@@ -1,6 +1,6 @@
 import type { SkCanvas } from '@shopify/react-native-skia';
 import type { TradeCard } from '../../../domain/trade-card';
-import { type ImageExport, renderExport, shareExport } from '../../../drawing/export-image';
+import { type ExportedPng, renderExport, shareExport } from '../../../drawing/export-image';
 import { fillEllipse, fillRect } from '../../../drawing/shapes';
 import { loadTypeface } from '../../../drawing/typeface';
 import type { Services, Size } from '../../../services';
@@ -17,6 +17,9 @@ const WATERMARK_CLEARANCE = 156;
 const TITLE_FONT_SIZE = 116;
 const DOT_SPACING = 80;
 const DOT_RADIUS = 14;
+
+/** Lets Share reuse the image that the preview rendered. */
+const pngsByCard = new WeakMap<TradeCard, ExportedPng>();
 
 function getOfferColumnCount(offerCount: number): ColumnCount {
   if (offerCount === 1) return 1;
@@ -65,12 +68,7 @@ function drawBackdrop(canvas: SkCanvas, { width, height }: Size): void {
   }
 }
 
-/** Lays out `card`, passes it to `exportImage`, and then releases its paragraphs. */
-async function exportCard<Result>(
-  services: Services,
-  card: TradeCard,
-  exportImage: (image: ImageExport) => Promise<Result>,
-): Promise<Result> {
+async function renderCard(services: Services, card: TradeCard): Promise<ExportedPng> {
   const textFactory = createTextBlockFactory(await loadTypeface(services.files));
   try {
     const content = createContent(services, card, textFactory);
@@ -78,28 +76,21 @@ async function exportCard<Result>(
       width: CARD_WIDTH,
       height: Math.ceil(GAP + content.height + WATERMARK_CLEARANCE),
     };
-    return await exportImage({
-      size,
-      async draw(canvas) {
-        drawBackdrop(canvas, size);
-        await content.draw(canvas, (CARD_WIDTH - content.width) / 2, GAP);
-      },
+    return await renderExport(services, size, async (canvas) => {
+      drawBackdrop(canvas, size);
+      await content.draw(canvas, (CARD_WIDTH - content.width) / 2, GAP);
     });
   } finally {
     textFactory.dispose();
   }
 }
 
-export function renderCard(
-  services: Services,
-  card: TradeCard,
-): Promise<{ size: Size; bytes: Uint8Array }> {
-  return exportCard(services, card, async (image) => ({
-    size: image.size,
-    bytes: await renderExport(services, image),
-  }));
+export async function loadCardPng(services: Services, card: TradeCard): Promise<ExportedPng> {
+  const png = pngsByCard.get(card) ?? (await renderCard(services, card));
+  pngsByCard.set(card, png);
+  return png;
 }
 
 export function shareCard(services: Services, fileName: string, card: TradeCard): Promise<void> {
-  return exportCard(services, card, (image) => shareExport(services, fileName, image));
+  return shareExport(services, fileName, loadCardPng(services, card));
 }
