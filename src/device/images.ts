@@ -1,7 +1,7 @@
 import { Image } from 'expo-image';
 import { ImageManipulator, type ImageManipulatorContext, SaveFormat } from 'expo-image-manipulator';
 import { Platform } from 'react-native';
-import type { ImageEditor, ImageService, Services } from '../services';
+import type { ImageEditor, ImageService, Services, Size } from '../services';
 import { listResizeSteps } from './resize-steps';
 
 const SAVE_FORMATS = { jpg: SaveFormat.JPEG, png: SaveFormat.PNG };

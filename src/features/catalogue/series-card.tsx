@@ -1,13 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { Text } from 'react-native-paper';
 import type { SeriesEntry } from '../../data/catalogue';
 import { isComplete } from '../../domain/completion';
 import { BadgeCorner, CompleteBadge } from '../../ui/components/badges';
 import { Capsule } from '../../ui/components/capsule';
 import { CompletionBar } from '../../ui/components/completion-bar';
-import { GridCard } from '../../ui/components/grid';
+import { GridCard, GridCardTitle } from '../../ui/components/grid';
 import { Photo } from '../../ui/components/photo';
 import { layout, useAppTheme } from '../../ui/theme';
 
@@ -43,9 +42,7 @@ export const SeriesCard = memo(function SeriesCard({
       image={<Cover series={series} />}
       onPress={() => navigation.navigate('SeriesDetail', { seriesId: series.id })}
     >
-      <Text variant="titleSmall" numberOfLines={2}>
-        {series.name}
-      </Text>
+      <GridCardTitle>{series.name}</GridCardTitle>
       <CompletionBar counts={series} />
     </GridCard>
   );

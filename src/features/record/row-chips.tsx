@@ -34,7 +34,7 @@ export function MissingKindChips({ index }: { index: number }): ReactElement | n
         <ChoiceChip
           key={kind.id}
           label={kind.name}
-          icon={kind.isOnWishlist && kind.name !== name ? 'heart-outline' : undefined}
+          icon={kind.isOnWishlist ? 'heart-outline' : undefined}
           isSelected={kind.name === name}
           onPress={() => {
             setValue(`rows.${index}.itemId`, null);

@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Text } from 'react-native-paper';
 import Svg, { Circle, Path } from 'react-native-svg';
 import type { MissingKind } from '../../data/missing-kinds';
 import { AccentBadge } from '../../ui/components/badges';
 import { Caption } from '../../ui/components/caption';
-import { GridCard } from '../../ui/components/grid';
+import { GridCard, GridCardTitle } from '../../ui/components/grid';
 import { layout, useAppTheme } from '../../ui/theme';
 
 function EmptyCapsule({ color }: { color: string }): ReactElement {
@@ -49,9 +48,7 @@ export function MissingKindCard({
       image={<EmptyCapsule color={kind?.isOnWishlist ? colors.primary : colors.outline} />}
       onPress={onPress}
     >
-      <Text variant="titleSmall" numberOfLines={2}>
-        {kind?.name ?? t('series.missing')}
-      </Text>
+      <GridCardTitle>{kind?.name ?? t('series.missing')}</GridCardTitle>
       {kind?.isOnWishlist ? (
         <View style={layout.row}>
           <AccentBadge label={t('series.wishlist')} />

@@ -104,7 +104,7 @@ export function BarChart({
                   y={top}
                   width={highlightWidth}
                   height={bottom - top}
-                  color={colors.primaryContainer}
+                  color={colors.outlineVariant}
                 />
               )}
               <Bar

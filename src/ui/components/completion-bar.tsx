@@ -22,7 +22,13 @@ export function CompletionBar({ counts }: { counts: KindCounts }): ReactElement 
     return <Caption>{t('common.kindCount', { count: counts.ownedKinds })}</Caption>;
   return (
     <View style={styles.container}>
-      <Caption>{`${counts.ownedKinds}/${counts.totalKinds} (${percent}%)`}</Caption>
+      <Caption>
+        {t('common.completion', {
+          ownedKinds: counts.ownedKinds,
+          totalKinds: counts.totalKinds,
+          percent,
+        })}
+      </Caption>
       <Meter percent={percent} color={percent === 100 ? brandColors.gold : brandColors.coral} />
     </View>
   );

@@ -7,7 +7,7 @@ import {
   useRef,
 } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { TouchableRipple } from 'react-native-paper';
+import { Text, TouchableRipple } from 'react-native-paper';
 import { FLOATING_BUTTON_CLEARANCE, layout, radius, spacing, useAppTheme } from '../theme';
 
 interface GridProps<Row> {
@@ -53,6 +53,14 @@ export function Grid<Row extends { id: string }>({
   );
 }
 
+export function GridCardTitle({ children }: { children: string }): ReactElement {
+  return (
+    <Text variant="titleSmall" numberOfLines={2} maxFontSizeMultiplier={1.5}>
+      {children}
+    </Text>
+  );
+}
+
 interface GridCardProps extends PropsWithChildren {
   image: ReactNode;
   onPress(): void;
@@ -78,7 +86,7 @@ export function GridCard({ image, onPress, children }: GridCardProps): ReactElem
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.sm, paddingBottom: FLOATING_BUTTON_CLEARANCE },
   header: { padding: spacing.sm, gap: spacing.md },
-  cell: { flex: 1, padding: spacing.sm },
+  cell: { flexGrow: 1, padding: spacing.sm },
   card: { flexGrow: 1, borderRadius: radius.lg, overflow: 'hidden' },
   cardImage: { aspectRatio: 1 },
   cardBody: {

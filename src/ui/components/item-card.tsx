@@ -1,13 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { Text } from 'react-native-paper';
 import type { ItemSummary } from '../../data/items';
 import { useFormatter } from '../hooks/use-formatter';
 import { layout } from '../theme';
 import { BadgeCorner, PullCountBadge, RarityBadge } from './badges';
 import { Caption } from './caption';
-import { GridCard } from './grid';
+import { GridCard, GridCardTitle } from './grid';
 import { Photo } from './photo';
 
 interface ItemCardProps {
@@ -30,9 +29,7 @@ export const ItemCard = memo(function ItemCard({ item, caption }: ItemCardProps)
       }
       onPress={() => navigation.navigate('ItemDetail', { itemId: item.id })}
     >
-      <Text variant="titleSmall" numberOfLines={2}>
-        {formatItemName(item)}
-      </Text>
+      <GridCardTitle>{formatItemName(item)}</GridCardTitle>
       {caption !== undefined && (
         <Caption variant="bodySmall" numberOfLines={2}>
           {caption}

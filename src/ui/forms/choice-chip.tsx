@@ -11,12 +11,19 @@ interface ChoiceChipProps {
   onPress(): void;
 }
 
-export function ChoiceChip({ label, isSelected = false, ...props }: ChoiceChipProps): ReactElement {
+export function ChoiceChip({
+  label,
+  icon,
+  isSelected = false,
+  ...props
+}: ChoiceChipProps): ReactElement {
   const { colors } = useAppTheme();
   const backgroundColor = isSelected ? colors.primaryContainer : colors.surfaceVariant;
   return (
     <Chip
       selected={isSelected}
+      icon={isSelected ? 'check' : icon}
+      maxFontSizeMultiplier={1.5}
       selectedColor={isSelected ? colors.onPrimaryContainer : colors.onSurface}
       accessibilityLabel={label}
       style={[styles.chip, { backgroundColor }]}

@@ -34,7 +34,7 @@ export const ja: typeof en = {
   missing: '未所持',
   nameMissingHint: 'タップで名前を登録',
   missingKindTitle: '未所持のアイテム',
-  wishlist: '求めてます',
+  wishlist: '求（ほしい）',
   removeName: '名前を消す',
   name: 'シリーズ名',
   price: '1回の価格',

@@ -46,7 +46,7 @@ export const en = {
 };
 
 export const ja: typeof en = {
-  empty: 'まだ棚がありません。棚を作ってお気に入りを飾りましょう。',
+  empty: 'まだ棚がありません。\n棚を作ってお気に入りを飾ろう。',
   newShelf: '棚を作る',
   name: '棚の名前',
   create: '作成',
