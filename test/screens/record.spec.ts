@@ -136,3 +136,21 @@ test('a denied camera is explained, and Photos still works', async ({ app, page 
   await app.openRecord(undefined, 'Photos');
   await expect(app.getField('Series')).toBeVisible();
 });
+
+test('with reduced motion, completing a series is celebrated without particles', async ({
+  app,
+  page,
+}) => {
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await app.openApp();
+  await app.openRecord();
+  await app.fillFields({ Series: 'Mini Bakery', 'Total kinds': '1' });
+  const particles = page.waitForFunction(
+    () =>
+      document.body.textContent.includes('Full set!') && [
+        ...document.querySelectorAll('[data-testid=celebration-particle]'),
+      ],
+  );
+  await app.pressButtons('Save');
+  expect(await (await particles).jsonValue()).toEqual([]);
+});

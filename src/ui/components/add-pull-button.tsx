@@ -3,9 +3,8 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { FAB, Modal, Portal } from 'react-native-paper';
-import { deleteSourceFiles } from '../../data/staging';
 import { MAX_PHOTOS_PER_PICK } from '../../domain/limits';
-import { useServices, useStore } from '../contexts';
+import { useServices } from '../contexts';
 import { useFeedback } from '../feedback/feedback-provider';
 import { useAction } from '../hooks/use-action';
 import { usePhotoSources } from '../hooks/use-photo-sources';
@@ -17,9 +16,8 @@ export function AddPullButton({ seriesName }: { seriesName?: string }): ReactEle
   const { colors } = useAppTheme();
   const navigation = useNavigation();
   const action = useAction();
-  const store = useStore();
   const { photoLibrary, cutout } = useServices();
-  const { showNotice, dismissNotice } = useFeedback();
+  const { dismissNotice } = useFeedback();
   const { takePhoto, pickPhoto } = usePhotoSources();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
 
@@ -30,14 +28,7 @@ export function AddPullButton({ seriesName }: { seriesName?: string }): ReactEle
 
   async function openPhotos(): Promise<void> {
     const photos = await photoLibrary.pickPhotos(MAX_PHOTOS_PER_PICK);
-    const omitted = photos.splice(MAX_PHOTOS_PER_PICK);
     if (photos.length > 0) navigation.navigate('Record', { photos, seriesName });
-    if (omitted.length > 0) {
-      showNotice(
-        t('record.photosOmitted', { maxCount: MAX_PHOTOS_PER_PICK, count: omitted.length }),
-      );
-      await deleteSourceFiles(store, omitted);
-    }
   }
 
   async function openCutout(): Promise<void> {

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { Snackbar, Text } from 'react-native-paper';
 import { AppDialog } from '../components/app-dialog';
 import { radius } from '../theme';
@@ -10,6 +10,8 @@ import { useFeedback, useFeedbackState } from './feedback-provider';
 export function FeedbackOutlet({ bottomOffset }: { bottomOffset: number }): ReactElement | null {
   const { notice, confirmation, completedSeriesName } = useFeedbackState();
   const { dismissNotice } = useFeedback();
+  // A notice follows the user back to earlier screens, but not into a newly opened one.
+  useEffect(() => dismissNotice(), [dismissNotice]);
   if (!useIsFocused()) return null;
 
   return (

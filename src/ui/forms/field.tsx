@@ -20,14 +20,14 @@ export function ErrorText({ message }: { message: string | undefined }): ReactEl
   );
 }
 
-/** A control with its label above it and its error or hint below it. */
+/** A labelled control. The error is above it, where the footer and the keyboard cannot cover it. */
 export function Field({ label, hint, errorMessage, children }: FieldProps): ReactElement {
   return (
     <View style={styles.field}>
       <Caption variant="labelLarge">{label}</Caption>
-      {children}
       <ErrorText message={errorMessage} />
-      {hint !== undefined && !errorMessage && <Caption variant="bodySmall">{hint}</Caption>}
+      {children}
+      {hint !== undefined && <Caption variant="bodySmall">{hint}</Caption>}
     </View>
   );
 }
