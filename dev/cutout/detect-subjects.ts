@@ -12,7 +12,7 @@ import type { Point } from '../../src/services';
 import { findCandidates } from './candidates';
 import { selectComponents } from './masks';
 import { type Cutout, renderCutout } from './matte';
-import { refineContours } from './outline';
+import { refineContours, SMOOTHING_RADIUS } from './outline';
 import { resampleRegion } from './resample';
 
 const WORKING_LONG_EDGE = 512;
@@ -44,7 +44,10 @@ function* findCutouts(photo: RgbaImage): SlicedTask<Cutout[]> {
   );
   const cutouts: Cutout[] = [];
   for (const candidate of yield* findCandidates(workingImage)) {
-    const workingContours = yield* extractContours(selectComponents(workingImage, [candidate]));
+    const workingContours = yield* extractContours(
+      selectComponents(workingImage, [candidate]),
+      SMOOTHING_RADIUS,
+    );
     const roughContours = transformContours(
       workingContours,
       getFrame(workingImage),

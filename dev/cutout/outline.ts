@@ -28,6 +28,8 @@ const MIN_PART_RADIUS = 2;
 const RELATIVE_SMOOTHNESS = 2.5;
 const MAX_SMOOTHNESS = 28;
 const ITERATION_COUNT = 3;
+/** In pixels. A larger radius rounds off the corners of a small object. */
+export const SMOOTHING_RADIUS = 4;
 
 /** Relabels a band along the edge of `mask` by the colours on each side of it. */
 function* refineMask(image: RgbaImage, mask: Mask): SlicedTask<void> {
@@ -35,12 +37,14 @@ function* refineMask(image: RgbaImage, mask: Mask): SlicedTask<void> {
   const outside = measureDistances(mask, 1).data;
   const bandRadius = BAND_RADIUS * inside.reduce((maximum, depth) => Math.max(maximum, depth), 1);
   const getDepth = (pixel: number): number => (inside[pixel]! - outside[pixel]!) / bandRadius;
-  // A thin part lies wholly in the band, so its colour is learnt along its medial axis.
+  const neighborOffsets = [-1, 1, -mask.width, mask.width];
   const isMedialAxis = (pixel: number): boolean =>
     inside[pixel]! >= MIN_PART_RADIUS &&
-    [-1, 1, -mask.width, mask.width].every(
-      (offset) => inside[pixel]! >= (inside[pixel + offset] ?? 0),
-    );
+    neighborOffsets.every((offset) => inside[pixel]! >= (inside[pixel + offset] ?? 0));
+  // A thin part lies wholly in the band, so its colours are learnt on and beside its medial axis.
+  const isNearMedialAxis = (pixel: number): boolean =>
+    isMedialAxis(pixel) || neighborOffsets.some((offset) => isMedialAxis(pixel + offset));
+
   const band = selectPixels(mask, (pixel) => Math.abs(getDepth(pixel)) <= 1);
   const smoothness = Math.min(MAX_SMOOTHNESS, RELATIVE_SMOOTHNESS * bandRadius);
   const graph = yield* buildPixelGraph(image, mask, listSelectedPixels(band), smoothness);
@@ -48,7 +52,7 @@ function* refineMask(image: RgbaImage, mask: Mask): SlicedTask<void> {
     const foreground = selectPixels(
       mask,
       (pixel) =>
-        mask.data[pixel] === 1 && (getDepth(pixel) > MIN_SAMPLE_DEPTH || isMedialAxis(pixel)),
+        mask.data[pixel] === 1 && (getDepth(pixel) > MIN_SAMPLE_DEPTH || isNearMedialAxis(pixel)),
     );
     const background = selectPixels(mask, (pixel) => mask.data[pixel] === 0);
     const colorModel = yield* fitColorModel(
@@ -73,5 +77,5 @@ export function* refineContours(photo: RgbaImage, roughContours: Polygon[]): Sli
   );
   const mask = rasterizePolygons(transformContours(roughContours, region, getFrame(crop)), crop);
   yield* refineMask(crop, mask);
-  return transformContours(yield* extractContours(mask), getFrame(crop), region);
+  return transformContours(yield* extractContours(mask, SMOOTHING_RADIUS), getFrame(crop), region);
 }

@@ -137,7 +137,7 @@ test('findMinimumCut agrees with an exhaustive search', async () => {
 
 test('the contour of a full mask keeps the corners of the frame', async () => {
   const mask = { width: 20, height: 10, data: new Uint8Array(200).fill(1) };
-  expect(rasterizePolygons(await runSlicedTask(extractContours(mask)), mask)).toEqual(mask);
+  expect(rasterizePolygons(await runSlicedTask(extractContours(mask, 6)), mask)).toEqual(mask);
 });
 
 test.each([

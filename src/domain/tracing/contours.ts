@@ -4,8 +4,6 @@ import type { Mask } from './raster';
 import type { SlicedTask } from '../sliced-task';
 
 const MIN_CONTOUR_AREA = 40;
-const SMOOTHING_WEIGHTS = [1, 2, 3, 4, 5, 6, 7, 6, 5, 4, 3, 2, 1].map((weight) => weight / 49);
-const SMOOTHING_RADIUS = (SMOOTHING_WEIGHTS.length - 1) / 2;
 
 function isSelected({ width, height, data }: Mask, x: number, y: number): boolean {
   return x >= 0 && y >= 0 && x < width && y < height && data[y * width + x] === 1;
@@ -40,21 +38,22 @@ function followContour(mask: Mask, startX: number, startY: number, isVisited: Ui
 }
 
 /** Averages away the pixel steps. Points on the frame stay, so a cut-off toy keeps its straight side. */
-function smoothContour(contour: Polygon, frame: Size): Polygon {
+function smoothContour(contour: Polygon, frame: Size, radius: number): Polygon {
   return contour.map((point, index) => {
     if (point.x % frame.width === 0 || point.y % frame.height === 0) return point;
     const smoothed = { x: 0, y: 0 };
-    SMOOTHING_WEIGHTS.forEach((weight, tap) => {
-      const neighbor = contour[(index + tap - SMOOTHING_RADIUS + contour.length) % contour.length]!;
+    for (let offset = -radius; offset <= radius; offset++) {
+      const weight = (radius + 1 - Math.abs(offset)) / (radius + 1) ** 2;
+      const neighbor = contour[(index + offset + contour.length) % contour.length]!;
       smoothed.x += weight * neighbor.x;
       smoothed.y += weight * neighbor.y;
-    });
+    }
     return smoothed;
   });
 }
 
 /** Converts `mask` to smooth polygons, one for each part and each hole. */
-export function* extractContours(mask: Mask): SlicedTask<Polygon[]> {
+export function* extractContours(mask: Mask, smoothingRadius: number): SlicedTask<Polygon[]> {
   const { width, height, data } = mask;
   const isVisited = new Uint8Array(data.length);
   const contours: Polygon[] = [];
@@ -63,7 +62,8 @@ export function* extractContours(mask: Mask): SlicedTask<Polygon[]> {
       const pixel = y * width + x;
       if (!data[pixel] || (y > 0 && data[pixel - width]) || isVisited[pixel]) continue;
       const contour = followContour(mask, x, y, isVisited);
-      if (getPolygonArea(contour) >= MIN_CONTOUR_AREA) contours.push(smoothContour(contour, mask));
+      if (getPolygonArea(contour) >= MIN_CONTOUR_AREA)
+        contours.push(smoothContour(contour, mask, smoothingRadius));
     }
     yield;
   }

@@ -29,6 +29,8 @@ export interface Outline {
 const COARSE_PIXEL_COUNT = 120 * 120;
 /** The edge is refined at this multiple of the coarse resolution. */
 const REFINEMENT_FACTOR = 3;
+/** In pixels of the refined mask. */
+const SMOOTHING_RADIUS = 6;
 /** In photo pixels. */
 const MIN_LOOP_EXTENT = 8;
 /** The background sampled round the loop, as a fraction of the loop's size. */
@@ -54,7 +56,8 @@ function* findContours(image: RgbaImage, region: Rect, loop: Polygon): SlicedTas
   const coarseLoops = transformContours([loop], region, getFrame(coarseImage));
   const coarseMask = yield* segmentLoop(coarseImage, rasterizePolygons(coarseLoops, coarseImage));
   yield;
-  const contours = yield* extractContours(yield* refineEdge(image, coarseImage, coarseMask));
+  const mask = yield* refineEdge(image, coarseImage, coarseMask);
+  const contours = yield* extractContours(mask, SMOOTHING_RADIUS);
   return transformContours(contours, getFrame(image), region);
 }
 
