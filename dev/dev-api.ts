@@ -9,7 +9,7 @@ import type { Faults } from './services/faults';
 import { listStoredFiles } from './services/files';
 
 /** `window.dev`, for scripts that drive the browser entry. */
-export interface DevApi {
+interface DevApi {
   /** Replaces all data with `collection`, giving each item a sample image. */
   load(collection: Ledger): Promise<void>;
   /** Makes file writes fail, after `allowedWriteCount` more. A photo takes two writes. */

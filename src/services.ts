@@ -102,7 +102,7 @@ export interface CutoutService {
   cutOutSubjects(uri: string): Promise<Subject[]>;
 }
 
-export interface SharedFile {
+interface SharedFile {
   fileName: string;
   mimeType: 'image/png' | 'text/csv';
   bytes: Uint8Array;

@@ -1,3 +1,4 @@
+import { normalizeRect } from '../../src/domain/geometry';
 import type { RgbaImage } from '../../src/domain/tracing/raster';
 import type { CutoutService, Size, Subject } from '../../src/services';
 import type { Cutout } from '../cutout/matte';
@@ -21,19 +22,14 @@ async function decodePhoto(uri: string): Promise<RgbaImage> {
 }
 
 async function encodeSubject({ bounds, pixels }: Cutout, photoSize: Size): Promise<Subject> {
-  const { x, y, width, height } = bounds;
+  const { width, height } = bounds;
   const context = createCanvasContext(bounds);
   context.putImageData(new ImageData(pixels, width, height), 0, 0);
   return {
     uri: URL.createObjectURL(await context.canvas.convertToBlob({ type: 'image/png' })),
     width,
     height,
-    bounds: {
-      x: x / photoSize.width,
-      y: y / photoSize.height,
-      width: width / photoSize.width,
-      height: height / photoSize.height,
-    },
+    bounds: normalizeRect(bounds, photoSize),
   };
 }
 

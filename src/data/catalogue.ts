@@ -4,6 +4,7 @@ import { type Db, type Page, requireFirstRow } from './database';
 import { itemPullCount, type ItemSummary } from './items';
 import { items, pulls, rarities, series } from './schema';
 import type { Series } from './series';
+import { RECENT_SERIES_FIRST } from './series-clauses';
 import { containsText } from './text-columns';
 
 export const CATALOGUE_SORTS = ['recent', 'name', 'completion', 'spend'] as const;
@@ -24,12 +25,11 @@ export interface ItemEntry extends ItemSummary {
 }
 
 // Each order matches an index, so a page never sorts the whole table.
-const RECENT_FIRST = [desc(series.lastRecordedAt), desc(series.id)];
 const SORT_ORDERS = {
-  recent: RECENT_FIRST,
+  recent: RECENT_SERIES_FIRST,
   name: [series.nameKey],
-  completion: [desc(series.completionRatio), ...RECENT_FIRST],
-  spend: [desc(series.spend), ...RECENT_FIRST],
+  completion: [desc(series.completionRatio), ...RECENT_SERIES_FIRST],
+  spend: [desc(series.spend), ...RECENT_SERIES_FIRST],
 };
 
 const FILTER_CONDITIONS = {

@@ -10,7 +10,7 @@ import { releasePhoto, type StagedPhoto, writeStagedPhoto } from './staging';
 import type { Store } from './store';
 import { toOptionalNameColumns } from './text-columns';
 
-export interface ItemEdit {
+interface ItemEdit {
   name: string;
   seriesName: string;
   rarityId: string | null;

@@ -21,7 +21,7 @@ export interface PullDraft extends ItemTarget {
   rarityId?: string | null;
 }
 
-export interface PullBatch extends PullValues {
+interface PullBatch extends PullValues {
   seriesName: string;
   /** Applies only when the series is new. */
   totalKinds: number | null;
@@ -32,7 +32,7 @@ export interface PullBatch extends PullValues {
   formDraftId?: string;
 }
 
-export interface RecordedPull {
+interface RecordedPull {
   pullId: string;
   /** The item directly after this pull: `pullCount` is 1 for a new kind. */
   item: ItemSummary;

@@ -4,7 +4,7 @@ import { insertDefaults } from './defaults';
 import { drafts, rarities, series, settings, shelves, sweepCandidates } from './schema';
 import type { Store } from './store';
 
-export interface CollectionTotals {
+interface CollectionTotals {
   seriesCount: number;
   itemCount: number;
   pullCount: number;
@@ -32,17 +32,22 @@ async function eraseDeletedRows(db: Db): Promise<void> {
   await db.run(sql`pragma wal_checkpoint(truncate)`);
 }
 
+/** Much faster than sweeping the photos one by one. */
+async function deleteAllPhotos(store: Store): Promise<void> {
+  await store.services.files.deleteAllFiles();
+  await store.database.run((db) => db.delete(sweepCandidates));
+}
+
 /** Rejects only when nothing was deleted. */
 export async function deleteAllData(store: Store): Promise<void> {
-  await store.write(async (db) => {
+  await store.commit(async (db) => {
     // The remaining tables cascade from these.
     for (const table of [drafts, shelves, series, rarities, settings]) await db.delete(table);
     await db.update(sweepCandidates).set({ state: 'released' });
     await insertDefaults(db);
   });
   // If these fail, the next sweep deletes the photos, and temporary files expire.
-  const { files, images } = store.services;
-  await Promise.allSettled([files.deleteAllFiles(), images.clearCaches()]);
+  await Promise.allSettled([deleteAllPhotos(store), store.services.images.clearCaches()]);
   // Last, because on a full disk it needs the space that the photos occupied.
   await store.database.run(eraseDeletedRows).catch(() => undefined);
 }

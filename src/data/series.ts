@@ -1,16 +1,17 @@
-import { desc, eq } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { nanoid } from 'nanoid';
 import { AppError } from '../domain/errors';
 import { toNameKey } from '../domain/names';
 import { type Db, requireFirstRow } from './database';
 import { series } from './schema';
+import { RECENT_SERIES_FIRST } from './series-clauses';
 import { getSettings } from './settings';
 import type { Store } from './store';
 import { containsText, toNameColumns } from './text-columns';
 
 export type Series = typeof series.$inferSelect;
 
-export interface SeriesValues {
+interface SeriesValues {
   name: string;
   /** Null selects the default price in Settings. */
   defaultPrice: number | null;
@@ -35,7 +36,7 @@ export function listRecentSeries(db: Db, searchText: string, limit: number): Pro
     .select()
     .from(series)
     .where(containsText(series.searchKey, searchText))
-    .orderBy(desc(series.lastRecordedAt), desc(series.id))
+    .orderBy(...RECENT_SERIES_FIRST)
     .limit(limit);
 }
 

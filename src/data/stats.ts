@@ -6,7 +6,7 @@ import { monthlyTotals, pulls } from './schema';
 
 const TOP_SERIES_COUNT = 5;
 
-export interface Totals {
+interface Totals {
   spend: number;
   pullCount: number;
   newCount: number;

@@ -6,15 +6,19 @@ import { hasSweepCandidates, releaseStagedPhotos, sweepPhotos } from './sweep';
 
 export type StoreServices = Pick<Services, 'openDatabase' | 'files' | 'images' | 'clock'>;
 
+type WriteOperation<Result> = (db: Db, timestamp: string) => Promise<Result>;
+
 /** The open collection: its database and its photo files. */
 export interface Store {
   services: StoreServices;
   /** Direct access for bookkeeping that no screen displays. It notifies no listener. */
   database: Database;
   read<Result>(operation: DbOperation<Result>): Promise<Result>;
-  /** Commits `operation` atomically, notifies listeners, then deletes the photos it released. */
-  write<Result>(operation: (db: Db, timestamp: string) => Promise<Result>): Promise<Result>;
-  /** Calls `listener` after each `write` commits. Returns the unsubscribe function. */
+  /** Commits `operation` atomically and notifies listeners. */
+  commit<Result>(operation: WriteOperation<Result>): Promise<Result>;
+  /** Runs `commit`, then deletes the photos that `operation` released. */
+  write<Result>(operation: WriteOperation<Result>): Promise<Result>;
+  /** Calls `listener` after each commit. Returns the unsubscribe function. */
   subscribe(listener: () => void): () => void;
   /** Never rejects: a photo that cannot be deleted stays a candidate for the next sweep. */
   sweep(): Promise<void>;
@@ -37,18 +41,24 @@ export async function openStore(services: StoreServices): Promise<Store> {
   const listeners = new Set<() => void>();
   const sweep = (): Promise<void> => sweepPhotos(database, services.files).catch(() => undefined);
 
+  async function commit<Result>(operation: WriteOperation<Result>): Promise<Result> {
+    const result = await database.runInTransaction(async (db) => {
+      const value = await operation(db, services.clock.getCurrentTime().toISOString());
+      await refreshMonthlyTotals(db);
+      return value;
+    });
+    listeners.forEach((listener) => listener());
+    return result;
+  }
+
   return {
     services,
     database,
     sweep,
     read: database.run,
+    commit,
     async write(operation) {
-      const result = await database.runInTransaction(async (db) => {
-        const value = await operation(db, services.clock.getCurrentTime().toISOString());
-        await refreshMonthlyTotals(db);
-        return value;
-      });
-      listeners.forEach((listener) => listener());
+      const result = await commit(operation);
       await sweep();
       return result;
     },

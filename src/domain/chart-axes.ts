@@ -12,7 +12,7 @@ export function getValueTicks(maxValue: number): number[] {
   return Array.from({ length: intervalCount + 1 }, (_, index) => index * step);
 }
 
-export interface PeriodTicks {
+interface PeriodTicks {
   labelUnit: 'day' | 'month' | 'year';
   indexes: number[];
 }

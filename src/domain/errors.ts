@@ -23,7 +23,7 @@ export type ErrorCode =
   | 'textTooLong'
   | 'totalKindsInvalid';
 
-export type ErrorParameters = Record<string, string | number>;
+type ErrorParameters = Record<string, string | number>;
 
 /** An expected failure. `parameters` are interpolated into the message for `code`. */
 export class AppError extends Error {

@@ -7,7 +7,7 @@ const KATAKANA = /[\u30a1-\u30f6\u30fd\u30fe]/g;
 const KATAKANA_TO_HIRAGANA_OFFSET = 0x60;
 
 /** Returns `text` in the form that is stored and displayed. */
-export function cleanText(text: string): string {
+function cleanText(text: string): string {
   return text.replace(INVISIBLE_CHARACTERS, '').replace(CONTROL_CHARACTERS, ' ').normalize().trim();
 }
 

@@ -1,7 +1,7 @@
 const TARGET_PROBABILITY = 0.9;
 
 /** All figures assume that every kind is equally likely on every pull. */
-export interface Odds {
+interface Odds {
   chanceNextIsNew: number;
   /** The mean number of further pulls until the series is complete. */
   expectedPulls: number;

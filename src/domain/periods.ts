@@ -4,7 +4,7 @@ import { eachMonthOfInterval } from 'date-fns/eachMonthOfInterval';
 import { endOfMonth } from 'date-fns/endOfMonth';
 import { type CalendarDate, toCalendarDate, toLocalTime } from './dates';
 
-export type PeriodUnit = 'day' | 'month' | 'year' | 'all';
+type PeriodUnit = 'day' | 'month' | 'year' | 'all';
 
 export interface Period {
   unit: PeriodUnit;
@@ -13,7 +13,7 @@ export interface Period {
 }
 
 /** Both ends are inclusive. */
-export interface DateRange {
+interface DateRange {
   start: CalendarDate;
   end: CalendarDate;
 }

@@ -62,7 +62,7 @@ export function joinGroups(rows: PullRow[], source: PullRow, target: PullRow): P
   });
 }
 
-export function isUnnamed(row: PullRow): boolean {
+function isUnnamed(row: PullRow): boolean {
   return row.itemId === null && toNameKey(row.name) === '';
 }
 

@@ -17,7 +17,9 @@ export const THUMBNAIL_LONG_EDGE = 480;
 const JPEG_QUALITY = 0.85;
 // Resampling can leave an opaque pixel slightly below 255.
 const MIN_OPAQUE_ALPHA = 250;
-const JPEG_HEADER = [0xff, 0xd8, 0xff];
+// The signatures of JPEG and HEIC, the camera formats, which have no transparent pixels.
+const OPAQUE_FORMAT_HEADER = /^(\xff\xd8\xff|[^]{4}ftypheic)/;
+const HEADER_LENGTH = 12;
 const FILE_TRAILERS: Record<ImageFormat, number[]> = {
   jpg: [0xff, 0xd9],
   png: [0xae, 0x42, 0x60, 0x82],
@@ -25,10 +27,6 @@ const FILE_TRAILERS: Record<ImageFormat, number[]> = {
 
 // A 48-megapixel photo decodes to 190 MB, so the process decodes one image at a time.
 const enqueueDecoding = pLimit(1);
-
-function hasBytesAt(bytes: Uint8Array, offset: number, expected: number[]): boolean {
-  return expected.every((byte, index) => bytes[offset + index] === byte);
-}
 
 function throwUnreadable(cause: unknown): never {
   throw new AppError('photoUnreadable', { cause });
@@ -58,7 +56,7 @@ async function encodeImage(
   const bytes = await files.readBytes(uri).finally(() => files.deleteTemporaryFile(uri));
   // On Android the encoder reports success even when a full disk truncates its output.
   const trailer = FILE_TRAILERS[format];
-  if (!hasBytesAt(bytes, bytes.length - trailer.length, trailer)) {
+  if (bytes.subarray(-trailer.length).join() !== trailer.join()) {
     throw new Error(`Encoded ${format} file is truncated at ${bytes.length} bytes`);
   }
   return bytes;
@@ -81,7 +79,7 @@ export async function encodePhoto(
   quarterTurns = 0,
 ): Promise<EncodedPhoto> {
   const { byteSize, header } = await services.files
-    .inspectFile(source.uri, JPEG_HEADER.length)
+    .inspectFile(source.uri, HEADER_LENGTH)
     .catch(throwUnreadable);
   if (byteSize > MAX_PHOTO_BYTES || source.width * source.height > MAX_PHOTO_PIXELS) {
     throw new AppError('photoTooLarge');
@@ -93,8 +91,8 @@ export async function encodePhoto(
     if (quarterTurns !== 0) editor.rotate(quarterTurns * 90);
     if (quarterTurns % 2 === 1) size = { width: size.height, height: size.width };
 
-    const isJpeg = hasBytesAt(header, 0, JPEG_HEADER);
-    const cutout = isJpeg ? null : await encodeIfTransparent(services, editor);
+    const isOpaque = OPAQUE_FORMAT_HEADER.test(String.fromCharCode(...header));
+    const cutout = isOpaque ? null : await encodeIfTransparent(services, editor);
     const format = cutout ? 'png' : 'jpg';
     const photo = cutout ?? (await encodeImage(services, editor, format));
 

@@ -86,7 +86,7 @@ export function usePagedRead<Row>(
   read: (db: Db, page: Page) => Promise<Row[]>,
 ): PagedRows<Row> {
   const store = useStore();
-  const { data, hasNextPage, fetchNextPage } = useInfiniteQuery({
+  const { data, hasNextPage, isRefetching, fetchNextPage } = useInfiniteQuery({
     queryKey,
     queryFn: ({ pageParam }) =>
       store.read((db) => read(db, { offset: pageParam, limit: PAGE_SIZE })),
@@ -99,7 +99,10 @@ export function usePagedRead<Row>(
   return {
     rows: useMemo(() => data?.pages.flat(), [data]),
     loadNextPage() {
-      if (hasNextPage) void fetchNextPage({ cancelRefetch: false });
+      if (!hasNextPage) return;
+      const request = fetchNextPage({ cancelRefetch: false });
+      // During a refetch, that call only waits for the refetch.
+      if (isRefetching) void request.then(() => fetchNextPage({ cancelRefetch: false }));
     },
   };
 }

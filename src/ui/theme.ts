@@ -20,6 +20,7 @@ export const DISPLAY_FONT_FAMILY = 'RoundedMplus1c-Bold';
 export const brandColors = {
   coral: '#F2664F',
   gold: '#F5BD3B',
+  teal: '#5DB7A8',
   cream: '#FFF8EE',
   ink: '#2E2420',
 } as const;
@@ -68,7 +69,7 @@ const darkPalette: Palette = {
   chartSecondary: '#D9CCC2',
 };
 
-export type AppTheme = MD3Theme & { colors: Palette };
+type AppTheme = MD3Theme & { colors: Palette };
 
 const displayFont = {
   fontFamily: DISPLAY_FONT_FAMILY,

@@ -38,3 +38,13 @@ test('a budget above the limit is refused at the field', async ({ app, page }) =
   await app.pressButtons('Save');
   await expect(page.getByRole('dialog')).toContainText('10,000,000');
 });
+
+test('Record warns about passing the budget and still saves', async ({ app }) => {
+  await saveBudgetAndOpenStats(app, '500');
+  await app.pressButtons('Catalogue');
+  await app.openRecord();
+  await app.fillFields({ Series: 'Cat Hats', Amount: '600' });
+  await expect(app.getText(/This puts you ¥100 over budget/)).toBeVisible();
+  await app.saveForm();
+  await expect(app.getButton(/Cat Hats/)).toBeVisible();
+});

@@ -15,7 +15,7 @@ function prepareQuery(database, sql: string) {
   };
 }
 
-export function openNodeConnection(path: string): SqlConnection {
+function openNodeConnection(path: string): SqlConnection {
   const database = new Database(path);
   // Matches expo-sqlite, where foreign keys are off until the app turns them on.
   database.exec('pragma foreign_keys = off');

@@ -5,7 +5,7 @@ import { useFeedback } from '../../ui/feedback/feedback-provider';
 import { useFormatter } from '../../ui/hooks/use-formatter';
 
 /** Each confirmation states everything that the operation affects. */
-export interface ItemConfirmations {
+interface ItemConfirmations {
   confirmItemDeletion(item: ItemDetail): Promise<boolean>;
   confirmPullDeletion(pull: PullWithItem): Promise<boolean>;
   confirmMerge(source: ItemDetail, targetName: string): Promise<boolean>;

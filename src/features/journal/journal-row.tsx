@@ -24,17 +24,19 @@ export const JournalRow = memo(function JournalRow({
     <>
       <ListRow onPress={() => navigation.navigate('ItemDetail', { itemId: entry.itemId })}>
         <Photo photoPath={entry.photoPath} style={styles.photo} />
-        <View style={layout.fill}>
-          <Text variant="titleSmall" numberOfLines={2}>
-            {formatItemName(entry.item)}
-          </Text>
-          <Caption variant="bodySmall" numberOfLines={1}>
-            {entry.seriesName}
-          </Caption>
-        </View>
-        <View style={styles.amount}>
-          <Text variant="titleSmall">{formatMoney(entry.amount)}</Text>
-          {entry.isNew && <NewPullBadge />}
+        <View style={[layout.fill, layout.wrappingRow]}>
+          <View style={styles.names}>
+            <Text variant="titleSmall" numberOfLines={2}>
+              {formatItemName(entry.item)}
+            </Text>
+            <Caption variant="bodySmall" numberOfLines={1}>
+              {entry.seriesName}
+            </Caption>
+          </View>
+          <View style={styles.amount}>
+            <Text variant="titleSmall">{formatMoney(entry.amount)}</Text>
+            {entry.isNew && <NewPullBadge />}
+          </View>
         </View>
       </ListRow>
       {entry.note !== '' && (
@@ -53,6 +55,8 @@ const styles = StyleSheet.create({
     marginRight: spacing.xs,
     borderRadius: radius.md,
   },
+  // With large text, the amount wraps below the names instead of squeezing them.
+  names: { flexGrow: 1, flexBasis: '45%' },
   amount: { alignItems: 'flex-end', gap: spacing.xs },
   // Indented to the text column, with a square corner that points to the note's pull.
   note: {

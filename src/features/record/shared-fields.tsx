@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { useWatch } from 'react-hook-form';
+import { type ReactElement, useEffect } from 'react';
+import { useFormContext, useWatch } from 'react-hook-form';
 import type { PullFormValues } from '../../domain/pull-form';
 import { useSettings } from '../../ui/contexts';
 import { DateField } from '../../ui/forms/date-field';
@@ -16,7 +16,15 @@ export function SeriesFields(): ReactElement {
   const [seriesName, totalKinds] = useWatch<PullFormValues, ['seriesName', 'totalKinds']>({
     name: ['seriesName', 'totalKinds'],
   });
-  const isNewSeries = useSelectedSeries() === null && seriesName !== '';
+  const { setValue } = useFormContext<PullFormValues>();
+  const isExistingSeries = useSelectedSeries() !== null;
+  const isNewSeries = !isExistingSeries && seriesName !== '';
+
+  // The total applies only to a new series.
+  useEffect(() => {
+    if (isExistingSeries) setValue('totalKinds', '');
+  }, [isExistingSeries, setValue]);
+
   return (
     <>
       <SeriesField />

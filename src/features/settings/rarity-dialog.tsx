@@ -73,12 +73,19 @@ export function RarityDialog({
     resolver: zodResolver(z.object({ label: labelSchema, color: z.string() })),
     defaultValues: { label, color: rarity?.color ?? SWATCHES[3].color },
   });
+
+  function submitRarity(values: Pick<Rarity, 'label' | 'color'>): Promise<void> {
+    // Storing an unchanged translation would stop a seeded label from following the language.
+    const storedLabel = rarity && values.label === label ? rarity.label : values.label;
+    return saveRarity(store, rarity?.id ?? null, { ...values, label: storedLabel });
+  }
+
   return (
     <FormDialog
       title={rarity ? t('settings.editRarity', { label }) : t('settings.addRarity')}
       confirmLabel={t('common.save')}
       form={form}
-      onSubmit={(values) => saveRarity(store, rarity?.id ?? null, values)}
+      onSubmit={submitRarity}
       onClose={onClose}
     >
       <TextField name="label" label={t('settings.rarityLabel')} />

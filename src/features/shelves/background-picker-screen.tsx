@@ -68,7 +68,12 @@ function BackgroundPicker({
         )}
       </ShelfViewport>
       <View style={[layout.row, styles.labelRow]}>
-        <Text variant="titleMedium" numberOfLines={1} style={layout.fill}>
+        <Text
+          variant="titleMedium"
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.2}
+          style={layout.fill}
+        >
           {selectedOption.label}
         </Text>
         <AppButton

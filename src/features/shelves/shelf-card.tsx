@@ -2,10 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Text, TouchableRipple } from 'react-native-paper';
+import { TouchableRipple } from 'react-native-paper';
 import { getShelfScene } from '../../data/placements';
 import type { Shelf } from '../../data/shelves';
 import { Caption } from '../../ui/components/caption';
+import { GridCardTitle } from '../../ui/components/grid';
 import { useRead } from '../../ui/queries';
 import { radius, spacing, useAppTheme } from '../../ui/theme';
 import { ShelfOptionsButton } from './shelf-options-button';
@@ -34,9 +35,7 @@ export const ShelfCard = memo(function ShelfCard({ shelf }: { shelf: Shelf }): R
           {/* Without the key, a recycled cell would show its previous shelf while this one loads. */}
           <StoredShelfThumbnail key={shelf.id} shelfId={shelf.id} />
           <View style={styles.body}>
-            <Text variant="titleSmall" numberOfLines={1}>
-              {shelf.name}
-            </Text>
+            <GridCardTitle>{shelf.name}</GridCardTitle>
             <Caption variant="bodySmall" numberOfLines={1} style={styles.count}>
               {t('common.itemCount', { count: shelf.placementCount })}
             </Caption>

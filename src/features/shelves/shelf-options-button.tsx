@@ -66,7 +66,9 @@ export function ShelfOptionsButton({ shelf }: { shelf: Shelf }): ReactElement {
           contentStyle={{ borderRadius: radius.md }}
           onDismiss={closeMenu}
         >
-          <MenuItems items={menuItems} onClose={closeMenu} />
+          <View role="menu">
+            <MenuItems items={menuItems} onClose={closeMenu} />
+          </View>
         </Menu>
       )}
       {isRenaming && (

@@ -13,7 +13,7 @@ export function EmptyState({
       <View style={styles.artwork}>
         <Capsule size={56} color={brandColors.gold} tiltDegrees={-50} />
         <Capsule size={104} />
-        <Capsule size={44} color="#5DB7A8" tiltDegrees={35} />
+        <Capsule size={44} color={brandColors.teal} tiltDegrees={35} />
       </View>
       <Text variant="titleMedium" maxFontSizeMultiplier={1.5} style={layout.centerText}>
         {message}

@@ -16,7 +16,7 @@ import { useFeedback } from './feedback-provider';
 
 const DURATION_MS = 2400;
 const PARTICLE_COUNT = 18;
-const PARTICLE_COLORS = [brandColors.coral, brandColors.gold, '#5DB7A8', '#6FA3E8'];
+const PARTICLE_COLORS = [brandColors.coral, brandColors.gold, brandColors.teal, '#6FA3E8'];
 
 function Particle({
   index,

@@ -10,9 +10,15 @@ import { useFeedback, useFeedbackState } from './feedback-provider';
 export function FeedbackOutlet({ bottomOffset }: { bottomOffset: number }): ReactElement | null {
   const { notice, confirmation, completedSeriesName } = useFeedbackState();
   const { dismissNotice } = useFeedback();
+  const isFocused = useIsFocused();
+
   // A notice follows the user back to earlier screens, but not into a newly opened one.
   useEffect(() => dismissNotice(), [dismissNotice]);
-  if (!useIsFocused()) return null;
+  // A confirmation that is replaced, or whose screen is swiped away, counts as cancelled.
+  useEffect(() => {
+    if (isFocused) return () => confirmation?.resolve(false);
+  }, [isFocused, confirmation]);
+  if (!isFocused) return null;
 
   return (
     <>
@@ -31,11 +37,11 @@ export function FeedbackOutlet({ bottomOffset }: { bottomOffset: number }): Reac
       )}
       {confirmation && (
         <AppDialog
-          {...confirmation}
+          {...confirmation.request}
           onConfirm={() => confirmation.resolve(true)}
           onCancel={() => confirmation.resolve(false)}
         >
-          <Text variant="bodyLarge">{confirmation.message}</Text>
+          <Text variant="bodyLarge">{confirmation.request.message}</Text>
         </AppDialog>
       )}
     </>

@@ -13,12 +13,12 @@ import { getErrorMessage } from '../strings/error-message';
 
 const NOTICE_DURATION_MS = 6000;
 
-export interface NoticeAction {
+interface NoticeAction {
   label: string;
   onPress(): void;
 }
 
-export interface ConfirmationRequest {
+interface ConfirmationRequest {
   title: string;
   message: string;
   confirmLabel: string;
@@ -26,7 +26,7 @@ export interface ConfirmationRequest {
   isDestructive?: boolean;
 }
 
-export interface Feedback {
+interface Feedback {
   showNotice(message: string, action?: NoticeAction): void;
   showError(error: unknown): void;
   dismissNotice(): void;
@@ -37,7 +37,7 @@ export interface Feedback {
 
 interface FeedbackState {
   notice: { message: string; action?: NoticeAction } | null;
-  confirmation: (ConfirmationRequest & { resolve(isConfirmed: boolean): void }) | null;
+  confirmation: { request: ConfirmationRequest; resolve(isConfirmed: boolean): void } | null;
   completedSeriesName: string | null;
 }
 
@@ -71,8 +71,10 @@ export function FeedbackProvider({ children }: PropsWithChildren): ReactElement 
       dismissNotice: () => setNotice(null),
       requestConfirmation(request) {
         Keyboard.dismiss();
-        const answer = new Promise<boolean>((resolve) => setConfirmation({ ...request, resolve }));
-        return answer.finally(() => setConfirmation(null));
+        const answer = new Promise<boolean>((resolve) => setConfirmation({ request, resolve }));
+        return answer.finally(() =>
+          setConfirmation((current) => (current?.request === request ? null : current)),
+        );
       },
     };
   }, [t]);

@@ -11,7 +11,7 @@ import { getErrorMessage } from '../strings/error-message';
 type FieldSchema<Value> = z.ZodType<Value, string>;
 
 /** Schemas that turn typed text into values through the domain parsers, with translated errors. */
-export interface FieldSchemas {
+interface FieldSchemas {
   createSchema<Value>(parse: (input: string) => Value): FieldSchema<Value>;
   requiredName: FieldSchema<string>;
   optionalName: FieldSchema<string>;

@@ -8,7 +8,7 @@ import { formatMoney } from '../../domain/money';
 import type { Period } from '../../domain/periods';
 import { useSettings } from '../contexts';
 
-export interface Formatter {
+interface Formatter {
   formatMoney(amount: number): string;
   formatDate(date: CalendarDate): string;
   formatPeriod(period: Period): string;

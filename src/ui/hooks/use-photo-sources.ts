@@ -4,7 +4,7 @@ import type { SourcePhoto } from '../../services';
 import { useServices } from '../contexts';
 import { useFeedback } from '../feedback/feedback-provider';
 
-export interface PhotoSources {
+interface PhotoSources {
   /** Explains a denied permission itself and then resolves to null, as it does on cancel. */
   takePhoto(): Promise<SourcePhoto | null>;
   pickPhoto(): Promise<SourcePhoto | null>;

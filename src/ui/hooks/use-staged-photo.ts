@@ -4,7 +4,7 @@ import type { AppError } from '../../domain/errors';
 import type { SourcePhoto } from '../../services';
 import { useStore } from '../contexts';
 
-export interface PhotoStaging {
+interface PhotoStaging {
   getStagedPhoto(): StagedPhoto;
   sourceError: AppError | null;
 }

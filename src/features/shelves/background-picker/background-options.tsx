@@ -19,6 +19,7 @@ export function BackgroundOptions({ choice }: { choice: BackgroundChoice }): Rea
   const selectedIndex = options.indexOf(selectedOption);
 
   useEffect(() => {
+    if (viewportWidth === 0) return;
     const optionCenter = spacing.sm + (selectedIndex + 0.5) * OPTION_WIDTH;
     scrollView.current?.scrollTo({ x: Math.max(0, optionCenter - viewportWidth / 2) });
   }, [selectedIndex, viewportWidth]);

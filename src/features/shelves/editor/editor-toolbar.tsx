@@ -50,7 +50,12 @@ function ToolbarButton({
             <Icon source={icon} size={22} color={color} />
           )}
         </View>
-        <Text variant="labelMedium" numberOfLines={1} adjustsFontSizeToFit>
+        <Text
+          variant="labelMedium"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.05}
+          adjustsFontSizeToFit
+        >
           {label}
         </Text>
       </View>

@@ -13,5 +13,5 @@ export const cardColors = {
   inverseText: '#FFFFFF',
   offer: lightTheme.colors.primary,
   wishlist: '#1F7A6D',
-  wishlistCapsule: '#5DB7A8',
+  wishlistCapsule: brandColors.teal,
 } as const;

@@ -29,15 +29,17 @@ function getTotals(model, periodKey) {
 }
 
 function getTopSeries(model, period) {
-  const entries = model.series.map((series) => {
-    const pulls = getPeriodPulls(model, period.key).filter((pull) => pull.item.series === series);
-    return {
-      id: series.id,
-      name: series.name,
-      pullCount: pulls.length,
-      spend: sumAmounts(pulls),
-    };
-  });
+  const entries = model.series
+    .map((series) => {
+      const pulls = getPeriodPulls(model, period.key).filter((pull) => pull.item.series === series);
+      return {
+        id: series.id,
+        name: series.name,
+        pullCount: pulls.length,
+        spend: sumAmounts(pulls),
+      };
+    })
+    .filter((entry) => entry.pullCount > 0);
   return sortByKeys(entries, (entry) => [-entry.pullCount, -entry.spend, toKey(entry.name)]).slice(
     0,
     5,
@@ -48,7 +50,7 @@ export async function expectStats(store, model, period) {
   const { buckets, topSeries, ...actual } = await store.read((db) => getStats(db, period));
   const totals = getTotals(model, period.key);
   expect(actual).toMatchObject({ period, ...totals });
-  expect(topSeries.filter((entry) => entry.pullCount > 0)).toEqual(getTopSeries(model, period));
+  expect(topSeries).toEqual(getTopSeries(model, period));
   expect(buckets).toEqual(
     buckets.map((bucket) => ({ ...bucket, ...getTotals(model, bucket.period.key) })),
   );
