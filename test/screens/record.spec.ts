@@ -106,7 +106,9 @@ test('the amount follows the series until one is typed', async ({ app }) => {
 test('typing key by key keeps the focus and the text', async ({ app, page }) => {
   await app.openRecord();
   await app.getField('Series').pressSequentially('Mini Bakery');
-  await app.getField('Amount').clear();
+  await app.getField('Amount').click();
+  // Focus selects the default amount, so that typing replaces it.
+  await expect(app.getField('Amount')).toHaveJSProperty('selectionStart', 0);
   await page.keyboard.type('1200');
   await app.saveForm();
   expect(await app.queryRows('select name, spend from series')).toEqual([['Mini Bakery', 1200]]);
