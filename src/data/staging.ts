@@ -1,4 +1,5 @@
 import { eq } from 'drizzle-orm';
+import pLimit from 'p-limit';
 import { AppError } from '../domain/errors';
 import { encodePhoto } from '../photos/encoding';
 import { writePhotoFiles } from '../photos/files';
@@ -6,6 +7,9 @@ import { createPhotoPath } from '../photos/paths';
 import type { SourcePhoto } from '../services';
 import { sweepCandidates } from './schema';
 import type { Store } from './store';
+
+// Photos are staged one at a time, in the order in which they were picked.
+const enqueueStaging = pLimit(1);
 
 /** A photo that is resized and written while its form is being filled in. */
 export interface StagedPhoto {
@@ -66,10 +70,16 @@ export function stagePhoto(
   source: SourcePhoto,
   onWritten?: (photoPath: string) => void,
 ): StagedPhoto {
-  async function writePhoto(): Promise<string> {
-    const photoPath = await writeStagedPhoto(store, source);
-    onWritten?.(photoPath);
-    return photoPath;
+  let isReleased = false;
+
+  function writePhoto(): Promise<string> {
+    return enqueueStaging(async () => {
+      // The photos of a discarded form must not delay those of the next form.
+      if (isReleased) throw new AppError('photoWriteFailed');
+      const photoPath = await writeStagedPhoto(store, source);
+      onWritten?.(photoPath);
+      return photoPath;
+    });
   }
 
   const firstAttempt = writePhoto();
@@ -87,10 +97,10 @@ export function stagePhoto(
       return attempt;
     },
     async release() {
-      // Deleting the source first makes an attempt that is still queued fail without decoding.
-      await deleteSourceFiles(store, [source]);
+      isReleased = true;
       const photoPath = await stagedPath;
       if (photoPath !== null) await releasePhoto(store, photoPath);
+      await deleteSourceFiles(store, [source]);
     },
   };
 }
