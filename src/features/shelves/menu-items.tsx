@@ -13,6 +13,7 @@ export function MenuItems({ items, onClose }: MenuItemsProps): ReactElement[] {
       key={label}
       leadingIcon={icon}
       title={label}
+      titleMaxFontSizeMultiplier={1.2}
       accessibilityLabel={label}
       onPress={() => {
         onClose();

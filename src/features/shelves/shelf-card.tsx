@@ -36,7 +36,12 @@ export const ShelfCard = memo(function ShelfCard({ shelf }: { shelf: Shelf }): R
           <StoredShelfThumbnail key={shelf.id} shelfId={shelf.id} />
           <View style={styles.body}>
             <GridCardTitle>{shelf.name}</GridCardTitle>
-            <Caption variant="bodySmall" numberOfLines={1} style={styles.count}>
+            <Caption
+              variant="bodySmall"
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.3}
+              style={styles.count}
+            >
               {t('common.itemCount', { count: shelf.placementCount })}
             </Caption>
           </View>

@@ -22,6 +22,7 @@ export function SearchField({ value, placeholder, onChangeText }: SearchFieldPro
         value={value}
         placeholder={placeholder}
         returnKeyType="search"
+        maxFontSizeMultiplier={1.2}
         autoCapitalize="none"
         outlineStyle={styles.outline}
         contentStyle={styles.text}

@@ -44,7 +44,12 @@ function OptionTile({
             <Icon source="check" size={16} color={colors.onPrimary} />
           </View>
         )}
-        <Text variant="bodySmall" numberOfLines={1} style={layout.centerText}>
+        <Text
+          variant="bodySmall"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.3}
+          style={layout.centerText}
+        >
           {option.label}
         </Text>
       </View>
