@@ -1,6 +1,5 @@
 import { requireOptionalNativeModule } from 'expo';
 import type { CutoutService, Subject } from '../services';
-import { temporaryDirectory } from './temporary-files';
 
 interface SubjectCutoutModule {
   isSupported(): boolean;
@@ -10,8 +9,10 @@ interface SubjectCutoutModule {
 // Null on Android, where modules/subject-cutout has no implementation.
 const nativeModule = requireOptionalNativeModule<SubjectCutoutModule>('SubjectCutout');
 
-export const cutout: CutoutService = {
-  isSupported: () => nativeModule?.isSupported() ?? false,
-  cutOutSubjects: async (uri) =>
-    (await nativeModule?.cutOutSubjects(uri, temporaryDirectory.uri)) ?? [],
-};
+export function createCutoutService(outputDirectoryUri: string): CutoutService {
+  return {
+    isSupported: () => nativeModule?.isSupported() ?? false,
+    cutOutSubjects: async (uri) =>
+      (await nativeModule?.cutOutSubjects(uri, outputDirectoryUri)) ?? [],
+  };
+}

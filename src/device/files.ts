@@ -1,16 +1,13 @@
-import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import type * as FileSystem from 'expo-file-system';
 import { nanoid } from 'nanoid';
 import type { FileService } from '../services';
-import { isTemporaryUri, listTemporaryEntries, temporaryDirectory } from './temporary-files';
+import type { FileSystemEntry, TemporaryFiles } from './temporary-files';
 
-// The Android backup rules in plugins/android name this directory.
-const storageDirectory = new Directory(Paths.document, 'collection');
-
-function deleteIfPresent(entry: File | Directory): void {
+function deleteIfPresent(entry: FileSystemEntry): void {
   if (entry.exists) entry.delete();
 }
 
-function writeVerifiedFile(file: File, bytes: Uint8Array): void {
+function writeVerifiedFile(file: FileSystem.File, bytes: Uint8Array): void {
   try {
     file.create({ intermediates: true });
     file.write(bytes);
@@ -23,47 +20,55 @@ function writeVerifiedFile(file: File, bytes: Uint8Array): void {
   }
 }
 
-export const files: FileService = {
-  getUri: (path) => Paths.join(storageDirectory, path),
+export function createFileService(
+  { Directory, File, FileMode, Paths }: typeof FileSystem,
+  temporaryFiles: TemporaryFiles,
+): FileService {
+  // The Android backup rules in plugins/android name this directory.
+  const storageDirectory = new Directory(Paths.document, 'collection');
 
-  hasFile: async (path) => new File(storageDirectory, path).exists,
+  return {
+    getUri: (path) => Paths.join(storageDirectory, path),
 
-  async writeFile(path, bytes) {
-    // Writes are not atomic, but a move within one volume is.
-    const temporaryFile = new File(temporaryDirectory, nanoid());
-    writeVerifiedFile(temporaryFile, bytes);
-    const destination = new File(storageDirectory, path);
-    destination.parentDirectory.create({ intermediates: true, idempotent: true });
-    await temporaryFile.move(destination, { overwrite: true });
-  },
+    hasFile: async (path) => new File(storageDirectory, path).exists,
 
-  deleteFile: async (path) => deleteIfPresent(new File(storageDirectory, path)),
+    async writeFile(path, bytes) {
+      // Writes are not atomic, but a move within one volume is.
+      const temporaryFile = new File(temporaryFiles.directory, nanoid());
+      writeVerifiedFile(temporaryFile, bytes);
+      const destination = new File(storageDirectory, path);
+      destination.parentDirectory.create({ intermediates: true, idempotent: true });
+      await temporaryFile.move(destination, { overwrite: true });
+    },
 
-  async deleteAllFiles() {
-    deleteIfPresent(storageDirectory);
-    listTemporaryEntries().forEach(deleteIfPresent);
-  },
+    deleteFile: async (path) => deleteIfPresent(new File(storageDirectory, path)),
 
-  readBytes: async (uri) => new File(uri).bytes(),
+    async deleteAllFiles() {
+      deleteIfPresent(storageDirectory);
+      temporaryFiles.listEntries().forEach(deleteIfPresent);
+    },
 
-  async inspectFile(uri, headerLength) {
-    const file = new File(uri);
-    const handle = file.open(FileMode.ReadOnly);
-    try {
-      return { byteSize: file.size, header: handle.readBytes(headerLength) };
-    } finally {
-      handle.close();
-    }
-  },
+    readBytes: async (uri) => new File(uri).bytes(),
 
-  async writeTemporaryFile(fileName, bytes) {
-    const file = new File(temporaryDirectory, nanoid(), fileName);
-    writeVerifiedFile(file, bytes);
-    return file.uri;
-  },
+    async inspectFile(uri, headerLength) {
+      const file = new File(uri);
+      const handle = file.open(FileMode.ReadOnly);
+      try {
+        return { byteSize: file.size, header: handle.readBytes(headerLength) };
+      } finally {
+        handle.close();
+      }
+    },
 
-  async deleteTemporaryFile(uri) {
-    // expo-file-system would also delete a stored photo, or an original behind a content:// URI.
-    if (isTemporaryUri(uri)) deleteIfPresent(new File(uri));
-  },
-};
+    async writeTemporaryFile(fileName, bytes) {
+      const file = new File(temporaryFiles.directory, nanoid(), fileName);
+      writeVerifiedFile(file, bytes);
+      return file.uri;
+    },
+
+    async deleteTemporaryFile(uri) {
+      // expo-file-system would also delete a stored photo, or an original behind a content:// URI.
+      if (temporaryFiles.containsUri(uri)) deleteIfPresent(new File(uri));
+    },
+  };
+}

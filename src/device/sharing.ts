@@ -1,20 +1,21 @@
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
-import type { SharingService } from '../services';
-import { files } from './files';
+import type { FileService, SharingService } from '../services';
 
 const UNIFORM_TYPE_IDENTIFIERS = {
   'image/png': 'public.png',
   'text/csv': 'public.comma-separated-values-text',
 };
 
-export const sharing: SharingService = {
-  async shareFile({ fileName, mimeType, bytes }) {
-    // The file outlives this call, because the receiving app may read it after the sheet closes.
-    const uri = await files.writeTemporaryFile(fileName, bytes);
-    await shareAsync(uri, { mimeType, UTI: UNIFORM_TYPE_IDENTIFIERS[mimeType] });
-  },
-  async shareText(message) {
-    await Share.share({ message });
-  },
-};
+export function createSharingService(files: FileService): SharingService {
+  return {
+    async shareFile({ fileName, mimeType, bytes }) {
+      // The file outlives this call, because the receiving app may read it after the sheet closes.
+      const uri = await files.writeTemporaryFile(fileName, bytes);
+      await shareAsync(uri, { mimeType, UTI: UNIFORM_TYPE_IDENTIFIERS[mimeType] });
+    },
+    async shareText(message) {
+      await Share.share({ message });
+    },
+  };
+}

@@ -4,6 +4,8 @@ import path from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { addHours } from 'date-fns';
 import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
+import { createFileService } from '../../src/device/files';
+import { deleteExpiredFiles, locateTemporaryFiles } from '../../src/device/temporary-files';
 import { createFileSystemModule, File } from './file-system-stand-in';
 
 const UUID = '0f8fad5b-d9cb-469f-a165-70867728950e';
@@ -30,7 +32,7 @@ const PLATFORMS = [
 describe.each(PLATFORMS)('$platform', ({ platform, documents, cache, pickerCopy, runtimeFile }) => {
   let container;
   let files;
-  let deleteExpiredTemporaryFiles;
+  let temporaryFiles;
 
   function createFile(relativePath) {
     const filePath = path.join(container, relativePath);
@@ -45,15 +47,14 @@ describe.each(PLATFORMS)('$platform', ({ platform, documents, cache, pickerCopy,
       .filter((relativePath) => fs.statSync(path.join(container, relativePath)).isFile());
   }
 
-  beforeEach(async () => {
+  beforeEach(() => {
     container = fs.mkdtempSync(path.join(os.tmpdir(), 'gacha-container-'));
-    vi.resetModules();
-    vi.doMock('react-native', () => ({ Platform: { OS: platform } }));
-    vi.doMock('expo-file-system', () =>
-      createFileSystemModule(path.join(container, documents), path.join(container, cache)),
+    const fileSystem = createFileSystemModule(
+      path.join(container, documents),
+      path.join(container, cache),
     );
-    ({ files } = await import('../../src/device/files'));
-    ({ deleteExpiredTemporaryFiles } = await import('../../src/device/temporary-files'));
+    temporaryFiles = locateTemporaryFiles(fileSystem, platform);
+    files = createFileService(fileSystem, temporaryFiles);
   });
 
   afterEach(() => {
@@ -105,7 +106,7 @@ describe.each(PLATFORMS)('$platform', ({ platform, documents, cache, pickerCopy,
 
   test('a temporary file is kept for a day', () => {
     createFile(pickerCopy);
-    deleteExpiredTemporaryFiles(addHours(new Date(), 23));
+    deleteExpiredFiles(temporaryFiles, addHours(new Date(), 23));
     expect(listFiles()).toEqual([pickerCopy]);
   });
 
@@ -113,7 +114,7 @@ describe.each(PLATFORMS)('$platform', ({ platform, documents, cache, pickerCopy,
     await files.writeFile('photos/a.jpg', BYTES);
     await files.writeTemporaryFile('shelf.png', BYTES);
     createFile(pickerCopy);
-    deleteExpiredTemporaryFiles(addHours(new Date(), 25));
+    deleteExpiredFiles(temporaryFiles, addHours(new Date(), 25));
     expect(listFiles()).toEqual([`${documents}/collection/photos/a.jpg`]);
   });
 });
