@@ -60,7 +60,7 @@ export async function updateItem(store: Store, itemId: string, edit: ItemEdit): 
   const photoPath = typeof photo === 'string' ? photo : await photo.resolvePath();
   const source = { uri: store.services.files.getUri(photoPath), width: 0, height: 0 };
   const rotatedPath =
-    quarterTurns === 0 ? null : await writeStagedPhoto(store, source, quarterTurns);
+    quarterTurns === 0 ? null : await writeStagedPhoto(store, source, { quarterTurns });
 
   try {
     await store.write(async (db, timestamp) => {

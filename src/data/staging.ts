@@ -1,15 +1,11 @@
 import { eq } from 'drizzle-orm';
-import pLimit from 'p-limit';
 import { AppError } from '../domain/errors';
-import { encodePhoto } from '../photos/encoding';
+import { type EncodeOptions, encodePhoto } from '../photos/encoding';
 import { writePhotoFiles } from '../photos/files';
 import { createPhotoPath } from '../photos/paths';
 import type { SourcePhoto } from '../services';
 import { sweepCandidates } from './schema';
 import type { Store } from './store';
-
-// Photos are staged one at a time, in the order in which they were picked.
-const enqueueStaging = pLimit(1);
 
 /** A photo that is resized and written while its form is being filled in. */
 export interface StagedPhoto {
@@ -42,11 +38,11 @@ export async function releasePhoto(store: Store, photoPath: string): Promise<voi
 export async function writeStagedPhoto(
   store: Store,
   source: SourcePhoto,
-  quarterTurns = 0,
+  options?: EncodeOptions,
 ): Promise<string> {
   let photoPath: string | undefined;
   try {
-    const encoded = await encodePhoto(store.services, source, quarterTurns);
+    const encoded = await encodePhoto(store.services, source, options);
     photoPath = createPhotoPath(encoded.format);
     // The candidate row precedes the files, so that a crash cannot leave an untracked file.
     const candidate = { photoPath, state: 'staged' } as const;
@@ -70,16 +66,12 @@ export function stagePhoto(
   source: SourcePhoto,
   onWritten?: (photoPath: string) => void,
 ): StagedPhoto {
-  let isReleased = false;
+  const abortController = new AbortController();
 
-  function writePhoto(): Promise<string> {
-    return enqueueStaging(async () => {
-      // The photos of a discarded form must not delay those of the next form.
-      if (isReleased) throw new AppError('photoWriteFailed');
-      const photoPath = await writeStagedPhoto(store, source);
-      onWritten?.(photoPath);
-      return photoPath;
-    });
+  async function writePhoto(): Promise<string> {
+    const photoPath = await writeStagedPhoto(store, source, { signal: abortController.signal });
+    onWritten?.(photoPath);
+    return photoPath;
   }
 
   const firstAttempt = writePhoto();
@@ -97,7 +89,8 @@ export function stagePhoto(
       return attempt;
     },
     async release() {
-      isReleased = true;
+      // The queued photos of a discarded form must not delay those of the next form.
+      abortController.abort();
       const photoPath = await stagedPath;
       if (photoPath !== null) await releasePhoto(store, photoPath);
       await deleteSourceFiles(store, [source]);

@@ -12,6 +12,13 @@ export interface EncodedPhoto {
   thumbnail: Uint8Array;
 }
 
+export interface EncodeOptions {
+  /** Clockwise rotation, from 0 to 3. */
+  quarterTurns?: number;
+  /** Aborting rejects a photo that is still waiting to be decoded. */
+  signal?: AbortSignal;
+}
+
 export const PHOTO_LONG_EDGE = 1600;
 export const THUMBNAIL_LONG_EDGE = 480;
 const JPEG_QUALITY = 0.85;
@@ -34,10 +41,11 @@ function throwUnreadable(cause: unknown): never {
 
 function editImage<Result>(
   { images }: PhotoServices,
-  uri: string,
+  { uri, signal }: { uri: string; signal?: AbortSignal },
   edit: (editor: ImageEditor) => Promise<Result>,
 ): Promise<Result> {
   return enqueueDecoding(async () => {
+    if (signal?.aborted) throw new Error('signal was aborted before decoding');
     const editor = await images.openImage(uri).catch(throwUnreadable);
     try {
       return await edit(editor);
@@ -72,11 +80,11 @@ async function encodeIfTransparent(
   return alphaChannel.some((alpha) => alpha < MIN_OPAQUE_ALPHA) ? png : null;
 }
 
-/** Converts `source` to its stored form, rotated clockwise by `quarterTurns`. */
+/** Converts `source` to its stored form. */
 export async function encodePhoto(
   services: PhotoServices,
   source: SourcePhoto,
-  quarterTurns = 0,
+  { quarterTurns = 0, signal }: EncodeOptions = {},
 ): Promise<EncodedPhoto> {
   const { byteSize, header } = await services.files
     .inspectFile(source.uri, HEADER_LENGTH)
@@ -85,7 +93,7 @@ export async function encodePhoto(
     throw new AppError('photoTooLarge');
   }
 
-  return editImage(services, source.uri, async (editor) => {
+  return editImage(services, { uri: source.uri, signal }, async (editor) => {
     let size = limitLongEdge(editor.originalSize, PHOTO_LONG_EDGE);
     editor.resize(size);
     if (quarterTurns !== 0) editor.rotate(quarterTurns * 90);
@@ -106,7 +114,7 @@ export function encodeThumbnail(
   uri: string,
   format: ImageFormat,
 ): Promise<Uint8Array> {
-  return editImage(services, uri, (editor) => {
+  return editImage(services, { uri }, (editor) => {
     editor.resize(limitLongEdge(editor.originalSize, THUMBNAIL_LONG_EDGE));
     return encodeImage(services, editor, format);
   });

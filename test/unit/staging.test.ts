@@ -65,3 +65,11 @@ test('the sweep keeps a file that the database does not know', async () => {
   await store.sweep();
   expect(listStoredFiles(store)).toEqual(['photos/unknown.jpg']);
 });
+
+test('a photo that is released while queued is not decoded', async () => {
+  const store = await openTestStore();
+  const openImage = vi.spyOn(store.services.images, 'openImage');
+  const uri = await store.services.files.writeTemporaryFile('photo.jpg', new Uint8Array(1));
+  await stagePhoto(store, { uri, width: 0, height: 0 }).release();
+  expect(openImage).not.toHaveBeenCalled();
+});
